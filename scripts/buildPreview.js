@@ -1,0 +1,11 @@
+// Exports the browser preview in production mode. Arguments pass through to `expo export`.
+const { DEV_DIRECTORY, PREVIEW_DIRECTORY } = require("./directories");
+const { runExpo } = require("./runExpo");
+
+runExpo([
+  "export",
+  DEV_DIRECTORY,
+  "--platform=web",
+  `--output-dir=${PREVIEW_DIRECTORY}`,
+  ...process.argv.slice(2),
+]);

@@ -1,0 +1,5 @@
+// Serves the dev entry point to Expo Go and to the browser. Arguments pass through to `expo start`.
+const { DEV_DIRECTORY } = require("./directories");
+const { runExpo } = require("./runExpo");
+
+runExpo(["start", DEV_DIRECTORY, "--go", ...process.argv.slice(2)]);
