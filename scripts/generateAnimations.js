@@ -25,7 +25,7 @@ const RINGS = [
 const PARTICLES = {
   "leaf-burst": {
     center: [10, -7.5],
-    colors: ["#63A877", "#2F7250", "#86CB9C", "#4F9A6C"],
+    colors: ["#63A877", "#2F7250", "#86CB9C", "#DDEDDF"],
     curves: [
       [1, -10, 9, -16, 20, -15],
       [20, -5, 12, 2, 0, 0],
@@ -34,7 +34,7 @@ const PARTICLES = {
   },
   "petal-burst": {
     center: [0, -12],
-    colors: ["#EDA93F", "#B0621A", "#F0BE70", "#EDB25A"],
+    colors: ["#EDA93F", "#B0621A", "#F0BE70", "#FBEBCF"],
     curves: [
       [-8, -8, -10, -22, 0, -22],
       [10, -22, 8, -8, 0, 0],
@@ -74,8 +74,8 @@ function createParticleLayer(particle, ring, index) {
       { frame: FRAME_COUNT, value: [rotation + ring.spinAngle] },
     ]),
     scale: createKeyframes([
-      { frame: ring.startFrame, value: [20, 20] },
-      { frame: ring.startFrame + 18, value: [ring.scale, ring.scale] },
+      { frame: ring.startFrame, value: [20, 20, 100] },
+      { frame: ring.startFrame + 18, value: [ring.scale, ring.scale, 100] },
     ]),
     shapes: createFilledPath({ curves: particle.curves, fillColor, ...OUTLINE }),
   });
