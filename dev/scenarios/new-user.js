@@ -1,0 +1,2 @@
+/** Onboarding was finished today, and there are no check-ins. */
+export const scenario = {};

@@ -1,0 +1,2 @@
+/** 30 consecutive check-ins up to yesterday. */
+export const scenario = { history: { dayCount: 30 } };

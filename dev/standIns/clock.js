@@ -1,0 +1,20 @@
+import { createClock } from "../../platform/clock";
+import { isValidDate } from "../../utils/localDates";
+
+/** Returns a running clock that starts at the local time `?now=`, or at the real time without it. */
+export function createStandIn({ now }) {
+  const offsetMilliseconds = now === undefined ? 0 : parseLocalTime(now) - Date.now();
+
+  return createClock({ getNow: () => new Date(Date.now() + offsetMilliseconds) });
+}
+
+function parseLocalTime(now) {
+  const [date, time] = now.split("T");
+  const epochMilliseconds = Date.parse(now);
+
+  if (!isValidDate(date) || !time || Number.isNaN(epochMilliseconds)) {
+    throw new RangeError(`now "${now}" is not a local date and time such as 2027-01-21T20:41`);
+  }
+
+  return epochMilliseconds;
+}
