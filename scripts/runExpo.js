@@ -1,6 +1,4 @@
-const { spawnSync } = require("node:child_process");
-
-const EXPO_CLI_PATH = require.resolve("expo/bin/cli");
+const { runNode } = require("./runNode");
 
 const OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: "1",
@@ -9,20 +7,9 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: "1",
 };
 
-/** Runs Expo CLI without a network or an account, and exits this process if the command fails. */
+/** Runs Expo CLI without a network or an account. */
 function runExpo(cliArguments) {
-  const { error, status } = spawnSync(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
-    env: { ...OFFLINE_ENVIRONMENT, ...process.env },
-    stdio: "inherit",
-  });
-
-  if (error) {
-    throw error;
-  }
-
-  if (status !== 0) {
-    process.exit(status ?? 1);
-  }
+  runNode([require.resolve("expo/bin/cli"), ...cliArguments], OFFLINE_ENVIRONMENT);
 }
 
 module.exports = { runExpo };
