@@ -1,0 +1,9 @@
+/** Number of editable dates, counting today. */
+export const EDIT_WINDOW_DAYS = 7;
+
+export const MAX_NOTE_LENGTH = 280;
+
+export const MAX_DIAGNOSTIC_EVENTS = 500;
+
+/** A check-in made before this local time may have been meant for the previous date. */
+export const LATE_NIGHT_END_TIME = "04:00";

@@ -1,0 +1,6 @@
+/** Splits items into arrays of chunkSize; the last one may be shorter. */
+export function splitIntoChunks(items, chunkSize) {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize)
+  );
+}

@@ -1,0 +1,43 @@
+import { addDays } from "./localDates";
+
+const REFERENCE_SUNDAY = "2023-01-01";
+
+// The examples are for en-US.
+const FORMAT_OPTIONS = {
+  date: { day: "numeric", month: "long", year: "numeric" }, // January 16, 2027
+  month: { month: "long" }, // January
+  monthAndYear: { month: "long", year: "numeric" }, // January 2027
+  narrowWeekday: { weekday: "narrow" }, // S
+  shortDate: { day: "numeric", month: "short", year: "numeric" }, // Jan 16, 2027
+  shortWeekday: { weekday: "short" }, // Sat
+  weekdayAndDate: { day: "numeric", month: "long", weekday: "long" }, // Saturday, January 16
+  year: { year: "numeric" }, // 2027
+};
+
+// Constructing an Intl.DateTimeFormat costs far more than formatting with one.
+const formatCache = new Map();
+
+/** Returns functions that format for locale. Each formatName is a key of FORMAT_OPTIONS. */
+export function createDateFormatter({ languageTag }) {
+  /** date is a date or a month. */
+  function formatDate(date, formatName) {
+    return getDateTimeFormat(languageTag, formatName).format(new Date(date));
+  }
+
+  function formatWeekday(weekday, formatName) {
+    return formatDate(addDays(REFERENCE_SUNDAY, weekday), formatName);
+  }
+
+  return { formatDate, formatWeekday };
+}
+
+function getDateTimeFormat(languageTag, formatName) {
+  const cacheKey = `${languageTag} ${formatName}`;
+
+  if (!formatCache.has(cacheKey)) {
+    const options = { ...FORMAT_OPTIONS[formatName], calendar: "gregory", timeZone: "UTC" };
+    formatCache.set(cacheKey, new Intl.DateTimeFormat(languageTag, options));
+  }
+
+  return formatCache.get(cacheKey);
+}

@@ -1,0 +1,44 @@
+// Every `records` parameter is an array sorted by ascending `date`. No function mutates it.
+
+import { addDays, getFirstDateOfMonth, getLastDateOfMonth } from "./localDates";
+import { findPartitionIndex } from "./ordering";
+
+export function findByDate(records, date) {
+  const record = records[findStartIndex(records, date)];
+
+  return record?.date === date ? record : null;
+}
+
+/** Returns the records from startDate to endDate, inclusive. */
+export function sliceByDate(records, startDate, endDate) {
+  return records.slice(findStartIndex(records, startDate), findEndIndex(records, endDate));
+}
+
+/** Returns the records up to and including endDate. */
+export function sliceUntil(records, endDate) {
+  return records.slice(0, findEndIndex(records, endDate));
+}
+
+/** Returns the records of the dayCount dates that end with endDate. */
+export function sliceLastDays(records, endDate, dayCount) {
+  return sliceByDate(records, addDays(endDate, 1 - dayCount), endDate);
+}
+
+export function sliceMonth(records, month) {
+  return sliceByDate(records, getFirstDateOfMonth(month), getLastDateOfMonth(month));
+}
+
+/** Returns a copy of records in which replacements are the only records of date. */
+export function replaceByDate(records, date, replacements) {
+  return records
+    .slice(0, findStartIndex(records, date))
+    .concat(replacements, records.slice(findEndIndex(records, date)));
+}
+
+function findStartIndex(records, date) {
+  return findPartitionIndex(records, (record) => record.date >= date);
+}
+
+function findEndIndex(records, date) {
+  return findPartitionIndex(records, (record) => record.date > date);
+}

@@ -1,0 +1,81 @@
+// A date is a "YYYY-MM-DD" string and a month is "YYYY-MM", so both compare with < and >.
+// Arithmetic runs in UTC, where every day has 24 hours.
+
+const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+export const DAYS_PER_WEEK = 7;
+
+export function isValidDate(value) {
+  return (
+    DATE_PATTERN.test(value) &&
+    !Number.isNaN(toEpochDay(value)) &&
+    fromEpochDay(toEpochDay(value)) === value
+  );
+}
+
+/** Returns the number of days from 1970-01-01 to date. */
+export function toEpochDay(date) {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+export function fromEpochDay(epochDay) {
+  return new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function addDays(date, dayCount) {
+  return fromEpochDay(toEpochDay(date) + dayCount);
+}
+
+/** Returns endDate − startDate in days; consecutive dates give 1. */
+export function countDaysBetween(startDate, endDate) {
+  return toEpochDay(endDate) - toEpochDay(startDate);
+}
+
+/** Returns every date from startDate to endDate, inclusive. */
+export function listDates(startDate, endDate) {
+  const length = countDaysBetween(startDate, endDate) + 1;
+
+  return Array.from({ length }, (_, index) => addDays(startDate, index));
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date) {
+  return new Date(date).getUTCDay();
+}
+
+/** Returns the index of date, 0 to 6, in a week that starts on firstWeekday. */
+export function getIndexInWeek(date, firstWeekday) {
+  return (getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
+/** Returns the seven weekday numbers in display order. */
+export function listWeekdays(firstWeekday) {
+  return Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, index) => (firstWeekday + index) % DAYS_PER_WEEK
+  );
+}
+
+export function getDayOfMonth(date) {
+  return Number(date.slice(8));
+}
+
+export function getMonth(date) {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month, monthCount) {
+  const instant = new Date(getFirstDateOfMonth(month));
+  instant.setUTCMonth(instant.getUTCMonth() + monthCount);
+
+  return getMonth(instant.toISOString());
+}
+
+export function getFirstDateOfMonth(month) {
+  return `${month}-01`;
+}
+
+export function getLastDateOfMonth(month) {
+  return addDays(getFirstDateOfMonth(addMonths(month, 1)), -1);
+}
