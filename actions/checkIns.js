@@ -1,0 +1,100 @@
+import { deleteCheckIns, writeCheckIns } from "../storage/checkInsTable";
+import { findByDate, replaceByDate } from "../utils/datedRecords";
+import { assertInEditWindow } from "../utils/editWindow";
+import { addDays } from "../utils/localDates";
+import { normalizeNote } from "../utils/notes";
+import { calculateBestStreak } from "../utils/streaks";
+import { writeAchievements } from "./achievements";
+import { commitTransaction } from "./transaction";
+
+// Every action here resolves to the result of commitCheckInEdit.
+
+/** Sets the outcome of date. An existing check-in keeps its other fields. */
+export function saveCheckIn(services, { date, outcome }) {
+  return commitCheckInEdit(services, ({ checkIns, timestamp, today }) => {
+    assertInEditWindow(date, today);
+    const checkIn = findByDate(checkIns, date) ?? { createdAt: timestamp, date, note: null };
+
+    return { savedCheckIn: { ...checkIn, outcome, updatedAt: timestamp } };
+  });
+}
+
+/**
+ * Sets the note of date, unless its check-in has been cleared. There is no edit window check,
+ * because a note that was started before midnight is saved to its date after midnight.
+ */
+export function saveNote(services, { date, note }) {
+  return commitCheckInEdit(services, ({ checkIns, timestamp }) => {
+    const checkIn = findByDate(checkIns, date);
+
+    if (!checkIn) {
+      return {};
+    }
+
+    return { savedCheckIn: { ...checkIn, note: normalizeNote(note), updatedAt: timestamp } };
+  });
+}
+
+export function clearCheckIn(services, { date }) {
+  return commitCheckInEdit(services, ({ checkIns, today }) => {
+    assertInEditWindow(date, today);
+
+    return { removedCheckIn: findByDate(checkIns, date) };
+  });
+}
+
+/** Reverts clearCheckIn, given its removedCheckIn. */
+export function reinsertCheckIn(services, checkIn) {
+  return commitCheckInEdit(services, () => ({ savedCheckIn: checkIn }));
+}
+
+/** Moves the check-in of date to the date before, unless that date has its own. */
+export function moveCheckInToPreviousDate(services, { date }) {
+  return commitCheckInEdit(services, ({ checkIns, timestamp, today }) => {
+    const previousDate = addDays(date, -1);
+    const checkIn = findByDate(checkIns, date);
+    assertInEditWindow(previousDate, today);
+
+    if (!checkIn || findByDate(checkIns, previousDate)) {
+      return {};
+    }
+
+    return {
+      removedCheckIn: checkIn,
+      savedCheckIn: { ...checkIn, date: previousDate, updatedAt: timestamp },
+    };
+  });
+}
+
+/**
+ * Commits the { removedCheckIn, savedCheckIn } that planEdit returns, each optional, together
+ * with the achievements that follow from it. Resolves to { newBadgeIds, removedCheckIn }.
+ */
+function commitCheckInEdit(services, planEdit) {
+  const timestamp = services.clock.getTimestamp();
+  const today = services.clock.getToday();
+
+  return commitTransaction(services, async (connection, state) => {
+    let { checkIns } = state;
+    const { removedCheckIn = null, savedCheckIn } = planEdit({ checkIns, timestamp, today });
+    const minBestStreak = calculateBestStreak(checkIns, today);
+
+    if (removedCheckIn) {
+      await deleteCheckIns(connection, [removedCheckIn.date]);
+      checkIns = replaceByDate(checkIns, removedCheckIn.date, []);
+    }
+
+    if (savedCheckIn) {
+      await writeCheckIns(connection, [savedCheckIn]);
+      checkIns = replaceByDate(checkIns, savedCheckIn.date, [savedCheckIn]);
+    }
+
+    const { changes, newBadgeIds } = await writeAchievements(
+      connection,
+      { ...state, checkIns },
+      { isBackdated: false, minBestStreak, timestamp, today }
+    );
+
+    return { changes: { ...changes, checkIns }, result: { newBadgeIds, removedCheckIn } };
+  });
+}

@@ -1,0 +1,39 @@
+import { NewerSchemaError } from "../storage/migrations";
+import { readUserData } from "../storage/userData";
+import { syncAchievements } from "./achievements";
+import { recordFailure, runBestEffort } from "./failures";
+import { readOnboardingFlag, writeOnboardingFlag } from "./onboarding";
+
+/**
+ * Loads the database into the store and sets loadStatus to "ready", "newerSchema" or "failed".
+ * Never rejects, and can be called again after a failure.
+ */
+export async function launchApp(services) {
+  const { diagnostics, store } = services;
+  const flagValue = await readOnboardingFlag(services);
+
+  try {
+    await loadUserData(services);
+  } catch (error) {
+    recordFailure(services, "load-failed", error);
+    store.setState({ loadStatus: error instanceof NewerSchemaError ? "newerSchema" : "failed" });
+
+    return;
+  }
+
+  await runBestEffort(services, "achievement-sync-failed", () => syncAchievements(services));
+  store.setState({ loadStatus: "ready" });
+
+  if (flagValue !== store.getState().settings.onboardingDone) {
+    await writeOnboardingFlag(services);
+  }
+
+  await diagnostics.flush();
+}
+
+async function loadUserData({ database, store }) {
+  await database.open();
+  await database.runExclusive(async (connection) => {
+    store.setState(await readUserData(connection, store.getState().today));
+  });
+}

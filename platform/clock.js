@@ -1,0 +1,30 @@
+const LOCAL_TIME_OPTIONS = {
+  day: "2-digit",
+  hour: "2-digit",
+  hourCycle: "h23",
+  minute: "2-digit",
+  month: "2-digit",
+  year: "numeric",
+};
+
+/** Creates the clock. By default it reads the device's time and time zone. */
+export function createClock({ getNow = () => new Date(), getTimeZone = () => undefined } = {}) {
+  /** Returns { date: "YYYY-MM-DD", time: "HH:mm" } for instant in the current time zone. */
+  function getLocalTime(instant = getNow()) {
+    // On Hermes, Date keeps the time zone of app launch. A new DateTimeFormat asks the system.
+    const options = { ...LOCAL_TIME_OPTIONS, timeZone: getTimeZone() };
+    const parts = new Intl.DateTimeFormat("en-US", options).formatToParts(instant);
+    const { day, hour, minute, month, year } = Object.fromEntries(
+      parts.map(({ type, value }) => [type, value])
+    );
+
+    return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  }
+
+  return {
+    getLocalTime,
+    getNow,
+    getTimestamp: () => getNow().toISOString(),
+    getToday: () => getLocalTime().date,
+  };
+}

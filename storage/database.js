@@ -1,0 +1,46 @@
+import { Mutex } from "async-mutex";
+import { migrateDatabase } from "./migrations";
+
+/**
+ * Owns the app's only SQLite connection. expo-sqlite lets any query join an open transaction, so
+ * all access goes through one mutex. The mutex is not reentrant: never nest runExclusive.
+ */
+export function createDatabase(openConnection) {
+  const mutex = new Mutex();
+  let connection = null;
+
+  /** Opens and migrates the database. Does nothing when it is already open. */
+  function open() {
+    return mutex.runExclusive(async () => {
+      connection ??= await openMigratedConnection(openConnection);
+    });
+  }
+
+  /** Calls task with the connection, after every earlier task has finished. */
+  function runExclusive(task) {
+    return mutex.runExclusive(() => {
+      if (connection === null) {
+        throw new Error("runExclusive was called while the database is closed");
+      }
+
+      return task(connection);
+    });
+  }
+
+  return { open, runExclusive };
+}
+
+async function openMigratedConnection(openConnection) {
+  const connection = await openConnection();
+
+  try {
+    // Without secure_delete, the text of a deleted note stays in the file.
+    await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
+    await migrateDatabase(connection);
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+
+  return connection;
+}

@@ -1,0 +1,15 @@
+import { selectRows, upsertRows } from "./sqlStatements";
+
+const TABLE = {
+  columns: ["badgeId", "earnedAt", "earnedOnDate"],
+  keyColumn: "badgeId",
+  name: "earned_badges",
+};
+
+export function readEarnedBadges(connection) {
+  return selectRows(connection, TABLE, "rowid");
+}
+
+export function writeEarnedBadges(connection, earnedBadges) {
+  return upsertRows(connection, TABLE, earnedBadges);
+}
