@@ -1,0 +1,15 @@
+import { Tabs } from "expo-router/js-tabs";
+import { TabBar, TABS } from "../../components/navigation";
+
+// freezeOnBlur keeps a save from rendering the tabs that are out of view.
+const SCREEN_OPTIONS = { freezeOnBlur: true, headerShown: false };
+
+export default function TabsLayout() {
+  return (
+    <Tabs screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      {Object.keys(TABS).map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

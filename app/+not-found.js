@@ -1,0 +1,5 @@
+import { RedirectToToday } from "../components/navigation";
+
+export default function NotFoundRoute() {
+  return <RedirectToToday />;
+}

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../../design";
+import { ThemedText } from "../ui";
+
+export default function BadgeDescription({ badge, status }) {
+  return (
+    <View style={styles.container}>
+      <ThemedText color="secondaryText" isCentered variant="overline">
+        {status}
+      </ThemedText>
+      <ThemedText isCentered role="heading" variant="title">
+        {badge.title}
+      </ThemedText>
+      <ThemedText color="secondaryText" isCentered>
+        {badge.description}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.xs, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,16 @@
+import { formatCount } from "../../utils/textFormats";
+
+const REQUIREMENT_FORMATS = {
+  comeback: () => "A good day after a challenging one",
+  streak: (threshold) => `${threshold}-day streak`,
+  totalGood: (threshold) => `${threshold} good days`,
+  totalLogged: (threshold) => `${threshold} days logged`,
+};
+
+export function describeRequirement({ kind, threshold }) {
+  return REQUIREMENT_FORMATS[kind](threshold);
+}
+
+export function describeProgress({ progress, threshold }) {
+  return `${progress} of ${formatCount(threshold, "day")}`;
+}

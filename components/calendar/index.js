@@ -1,0 +1,1 @@
+export { default as MonthView } from "./MonthView";

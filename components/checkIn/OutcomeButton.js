@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { OUTCOME_LABELS } from "../../constants/outcomes";
+import { useColors } from "../../context/theme";
+import { OUTCOME_COLORS, RADIUS, SPACING } from "../../design";
+import { Icon, selectStyles, ThemedText, Touchable, useLayoutMode } from "../ui";
+import ConfirmationAnimation from "./ConfirmationAnimation";
+
+/** longPressAction, { label, onPress }, is available while the button is selected. */
+export default function OutcomeButton({ isSelected, isTall, longPressAction, onPress, outcome }) {
+  const colors = useColors();
+  const { isCompact, isLargeText } = useLayoutMode();
+  const [isConfirmationPending, setIsConfirmationPending] = useState(false);
+  const { accent, container, fill, onFill } = OUTCOME_COLORS[outcome];
+  const availableAction = isSelected ? longPressAction : null;
+  // isSelected follows the committed state, so a failed save plays no animation.
+  const isConfirming = isConfirmationPending && isSelected;
+
+  function handlePress() {
+    setIsConfirmationPending(true);
+    onPress();
+  }
+
+  const longPressGesture = Gesture.LongPress()
+    .withTestId(`${outcome}-long-press`)
+    .enabled(Boolean(availableAction))
+    .runOnJS(true)
+    .onStart(() => availableAction?.onPress());
+
+  return (
+    <GestureDetector gesture={longPressGesture} touchAction="pan-y">
+      <View
+        collapsable={false}
+        style={selectStyles(styles, { confirming: isConfirming, sideBySide: !isLargeText })}
+      >
+        <Touchable
+          accessibilityActions={
+            availableAction ? [{ label: availableAction.label, name: "longpress" }] : []
+          }
+          accessibilityState={{ selected: isSelected }}
+          onAccessibilityAction={availableAction?.onPress}
+          onPress={handlePress}
+          style={[
+            selectStyles(styles, "button", { compact: isCompact, tall: isTall && !isCompact }),
+            { backgroundColor: colors[isSelected ? fill : container] },
+          ]}
+        >
+          <View style={styles.icons}>
+            <Icon color={isSelected ? onFill : accent} name={outcome} size={isTall ? 32 : 26} />
+            {isSelected ? <Icon color={onFill} name="checkCircle" size={24} /> : null}
+          </View>
+          <ThemedText
+            color={isSelected ? onFill : "text"}
+            style={isCompact && styles.compactLabel}
+            variant="heading"
+          >
+            {OUTCOME_LABELS[outcome]}
+          </ThemedText>
+        </Touchable>
+        {isConfirming ? (
+          <ConfirmationAnimation
+            onFinish={() => setIsConfirmationPending(false)}
+            outcome={outcome}
+          />
+        ) : null}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    borderRadius: RADIUS.outcomeButton,
+    flexGrow: 1,
+    gap: SPACING.sm,
+    justifyContent: "space-between",
+    paddingLeft: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  compact: { paddingLeft: SPACING.sm },
+  compactLabel: { fontSize: 15 },
+  confirming: { zIndex: 1 },
+  icons: { flexDirection: "row", justifyContent: "space-between", paddingRight: SPACING.md },
+  sideBySide: { flex: 1 },
+  tall: { minHeight: 132 },
+});

@@ -1,0 +1,5 @@
+export { default as DayButton } from "./DayButton";
+export { default as NoteField } from "./NoteField";
+export { default as OutcomeButtons } from "./OutcomeButtons";
+export { default as OutcomeMarker } from "./OutcomeMarker";
+export { default as RecentCheckInsRow } from "./RecentCheckInsRow";

@@ -1,0 +1,2 @@
+export { default as EditableDay } from "./EditableDay";
+export { default as ReadOnlyDay } from "./ReadOnlyDay";

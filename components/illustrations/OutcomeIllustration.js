@@ -1,0 +1,20 @@
+import Svg from "react-native-svg";
+import OutcomeShape from "./OutcomeShape";
+
+const WIDTH = 42;
+export const HEIGHT = 92;
+
+/** One OutcomeShape, standing on the bottom edge of a column as wide as its parent. */
+export default function OutcomeIllustration(shapeProps) {
+  return (
+    <Svg
+      aria-hidden
+      height={HEIGHT}
+      preserveAspectRatio="xMidYMax meet"
+      viewBox={`${-WIDTH / 2} ${-HEIGHT} ${WIDTH} ${HEIGHT}`}
+      width="100%"
+    >
+      <OutcomeShape {...shapeProps} />
+    </Svg>
+  );
+}

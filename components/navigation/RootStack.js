@@ -1,0 +1,26 @@
+import { Stack } from "expo-router";
+
+const SHEET_OPTIONS = {
+  animation: "none",
+  contentStyle: { backgroundColor: "transparent" },
+  presentation: "transparentModal",
+};
+
+/** Declares every route. When a guard turns false, its routes leave the history. */
+export default function RootStack({ isOnboardingDone }) {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isOnboardingDone}>
+        <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
+        <Stack.Screen name="+not-found" options={SHEET_OPTIONS} />
+        <Stack.Screen name="badge/[badgeId]" options={SHEET_OPTIONS} />
+        <Stack.Screen name="celebration" options={SHEET_OPTIONS} />
+        <Stack.Screen name="clear-today" options={SHEET_OPTIONS} />
+        <Stack.Screen name="day/[date]" options={SHEET_OPTIONS} />
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboardingDone}>
+        <Stack.Screen name="onboarding/index" options={{ animation: "fade" }} />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,14 @@
+import { Button } from "../ui";
+import PromptCard from "./PromptCard";
+
+export default function MoveToYesterdayPrompt({ onAccept, onDismiss }) {
+  return (
+    <PromptCard
+      message="It’s past midnight, so this was saved for today."
+      onDismiss={onDismiss}
+      title="Was this about yesterday?"
+    >
+      <Button icon="moon" isPill label="Move to yesterday" onPress={onAccept} variant="secondary" />
+    </PromptCard>
+  );
+}

@@ -1,0 +1,5 @@
+export { default as ClearTodayConfirmation } from "./ClearTodayConfirmation";
+export { default as NextBadgeCard } from "./NextBadgeCard";
+export { default as OutcomeMessage } from "./OutcomeMessage";
+export { default as SummaryCard } from "./SummaryCard";
+export { default as TodayPrompt } from "./TodayPrompt";

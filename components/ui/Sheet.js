@@ -1,0 +1,105 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useIsFocused, useNavigation } from "expo-router";
+import { useEffect, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles } from "../../context/theme";
+import { LAYOUT, RADIUS, SPACING } from "../../design";
+import { layoutStyles } from "./layoutStyles";
+import ToastHost from "./ToastHost";
+
+/**
+ * A bottom sheet that fills a transparentModal route and pops it after closing. It is as tall as
+ * its content plus the keyboard. Descendants close it with useCloseSheet.
+ */
+export default function Sheet({ children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0));
+  const popRoute = usePopRoute();
+  const marginHorizontal = Math.max(0, (windowWidth - LAYOUT.maxContentWidth) / 2);
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + SPACING.md;
+
+  return (
+    <View onAccessibilityEscape={popRoute} style={layoutStyles.fill}>
+      <BottomSheet
+        // The default, true, hides the sheet's children from VoiceOver.
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        accessible={false}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        enablePanDownToClose
+        handleComponent={SheetHandle}
+        onClose={popRoute}
+        style={{ marginHorizontal }}
+        topInset={insets.top + SPACING.xs}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom }]}>{children}</View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <ToastHost bottomInset={insets.bottom} />
+    </View>
+  );
+}
+
+// The pop waits for focus: Android's Back may already have popped the route, and another route
+// may have been pushed during the closing animation.
+function usePopRoute() {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [isPopRequested, setIsPopRequested] = useState(false);
+
+  useEffect(() => {
+    if (isPopRequested && isFocused) {
+      navigation.goBack();
+    }
+  }, [isFocused, isPopRequested, navigation]);
+
+  return () => setIsPopRequested(true);
+}
+
+function SheetBackdrop(props) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.55}
+    />
+  );
+}
+
+function SheetBackground({ style }) {
+  const styles = useStyles();
+
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    pointerEvents: "none",
+  },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xxs },
+  handle: {
+    alignSelf: "center",
+    backgroundColor: colors.divider,
+    borderRadius: RADIUS.pill,
+    height: 5,
+    marginVertical: 10,
+    width: 40,
+  },
+}));

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../../design";
+import CircleButton from "./CircleButton";
+import { layoutStyles } from "./layoutStyles";
+import ThemedText from "./ThemedText";
+import { useLayoutMode } from "./useLayoutMode";
+
+/** The heading of a screen. With large text, the title gets its own line under the buttons. */
+export default function TitleBar({ action, onBack, subtitle, title }) {
+  const { isLargeText } = useLayoutMode();
+  const backButton = onBack ? (
+    <CircleButton icon="chevronLeft" label="Back" onPress={onBack} variant="surface" />
+  ) : null;
+  const heading = (
+    <View>
+      <ThemedText role="heading" variant="title">
+        {title}
+      </ThemedText>
+      {subtitle ? <ThemedText color="secondaryText">{subtitle}</ThemedText> : null}
+    </View>
+  );
+
+  return (
+    <View style={styles.bar}>
+      <View style={layoutStyles.row}>
+        {backButton}
+        <View style={layoutStyles.fill}>{isLargeText ? null : heading}</View>
+        {action}
+      </View>
+      {isLargeText ? heading : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: SPACING.xxs, paddingBottom: SPACING.xxs, paddingTop: SPACING.md },
+});

@@ -1,0 +1,12 @@
+import { createContext, use } from "react";
+import { createDateFormatter } from "../utils/dateFormatter";
+
+export const LocaleContext = createContext(null);
+
+export function useLocale() {
+  return use(LocaleContext);
+}
+
+export function useDateFormatter() {
+  return createDateFormatter(useLocale());
+}

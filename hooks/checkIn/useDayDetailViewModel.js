@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from "expo-router";
+import { isInEditWindow } from "../../utils/editWindow";
+import { isValidDate } from "../../utils/localDates";
+import { useToday } from "../useAppStore";
+import { useDayEditor } from "./useDayEditor";
+
+export function useDayDetailViewModel() {
+  const { date } = useLocalSearchParams();
+  const today = useToday();
+  const editor = useDayEditor(date);
+
+  return {
+    date,
+    editor,
+    isEditable: isInEditWindow(date, today),
+    isViewable: isValidDate(date) && date <= today,
+  };
+}

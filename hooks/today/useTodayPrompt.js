@@ -1,0 +1,43 @@
+import { moveCheckInToPreviousDate } from "../../actions/checkIns";
+import { updateSettings } from "../../actions/settings";
+import { useShowToast } from "../../context/toast";
+import { addDays } from "../../utils/localDates";
+import { selectTodayPrompt } from "../../utils/todayPrompts";
+import { useSaveOutcome } from "../checkIn/useSaveOutcome";
+import { celebrateBadges } from "../navigation";
+import { useAppStore, useToday } from "../useAppStore";
+import { useSaveAction } from "../useSaveAction";
+
+/** Returns { accept, dismiss, name } for the prompt that is due, or null. */
+export function useTodayPrompt(noteDraft) {
+  const today = useToday();
+  const name = useAppStore(selectTodayPrompt);
+  const showToast = useShowToast();
+  const saveOutcome = useSaveOutcome();
+  const runMoveCheckIn = useSaveAction(moveCheckInToPreviousDate);
+  const runUpdateSettings = useSaveAction(updateSettings);
+
+  async function moveToYesterday() {
+    noteDraft.flush();
+    const { isSaved, result } = await runMoveCheckIn({ date: today });
+
+    if (isSaved) {
+      showToast({ message: "Moved to yesterday" });
+      celebrateBadges(result.newBadgeIds);
+    }
+  }
+
+  function dismissYesterdayPrompts() {
+    runUpdateSettings({ yesterdayPromptDismissedOn: today });
+  }
+
+  const handlersByName = {
+    moveToYesterday: { accept: moveToYesterday, dismiss: dismissYesterdayPrompts },
+    yesterday: {
+      accept: (outcome) => saveOutcome(addDays(today, -1), outcome),
+      dismiss: dismissYesterdayPrompts,
+    },
+  };
+
+  return name ? { name, ...handlersByName[name] } : null;
+}

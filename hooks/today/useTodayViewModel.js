@@ -1,0 +1,23 @@
+import { findNextBadge } from "../../utils/badgeRules";
+import { summarizeToday } from "../../utils/todaySummary";
+import { useBadgeStatuses } from "../badges/useBadgeStatuses";
+import { useDayEditor } from "../checkIn/useDayEditor";
+import { useCheckIns, useSetting, useToday } from "../useAppStore";
+import { useTodayPrompt } from "./useTodayPrompt";
+
+export function useTodayViewModel() {
+  const checkIns = useCheckIns();
+  const today = useToday();
+  const maxStreakLength = useSetting("maxStreakLength");
+  const badgeStatuses = useBadgeStatuses();
+  const editor = useDayEditor(today);
+  const prompt = useTodayPrompt(editor.noteDraft);
+
+  return {
+    editor,
+    nextBadge: findNextBadge(badgeStatuses),
+    prompt,
+    summary: summarizeToday({ checkIns, maxStreakLength, today }),
+    today,
+  };
+}
