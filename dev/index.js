@@ -1,4 +1,6 @@
 import "@expo/metro-runtime";
+// Installs the loader that import() needs.
+import "expo";
 import { Platform } from "react-native";
 
 if (Platform.OS === "web") {

@@ -2,9 +2,8 @@
 const { DEV_DIRECTORY, PREVIEW_DIRECTORY } = require("./directories");
 const { runExpo } = require("./runExpo");
 
-runExpo([
+runExpo(DEV_DIRECTORY, [
   "export",
-  DEV_DIRECTORY,
   "--platform=web",
   `--output-dir=${PREVIEW_DIRECTORY}`,
   ...process.argv.slice(2),

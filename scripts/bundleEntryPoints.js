@@ -10,9 +10,8 @@ const PROJECT_DIRECTORIES = { release: ROOT_DIRECTORY, dev: DEV_DIRECTORY };
 const hasHermesCompiler = !(process.platform === "linux" && process.arch === "arm64");
 
 for (const [name, projectDirectory] of Object.entries(PROJECT_DIRECTORIES)) {
-  runExpo([
+  runExpo(projectDirectory, [
     "export",
-    projectDirectory,
     "--platform=ios",
     "--platform=android",
     `--output-dir=${path.join(ROOT_DIRECTORY, "dist", name)}`,

@@ -7,9 +7,12 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: "1",
 };
 
-/** Runs Expo CLI without a network or an account. */
-function runExpo(cliArguments) {
-  runNode([require.resolve("expo/bin/cli"), ...cliArguments], OFFLINE_ENVIRONMENT);
+/** Runs Expo CLI on projectDirectory, without a network or an account. */
+function runExpo(projectDirectory, cliArguments) {
+  runNode(
+    [require.resolve("expo/bin/cli"), ...cliArguments, projectDirectory],
+    OFFLINE_ENVIRONMENT
+  );
 }
 
 module.exports = { runExpo };

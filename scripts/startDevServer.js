@@ -2,4 +2,4 @@
 const { DEV_DIRECTORY } = require("./directories");
 const { runExpo } = require("./runExpo");
 
-runExpo(["start", DEV_DIRECTORY, "--go", ...process.argv.slice(2)]);
+runExpo(DEV_DIRECTORY, ["start", "--go", ...process.argv.slice(2)]);
