@@ -1,7 +1,13 @@
 const path = require("node:path");
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "..");
-const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, "dev");
-const PREVIEW_DIRECTORY = path.resolve(ROOT_DIRECTORY, process.env.PREVIEW_DIRECTORY || "dev/dist");
 
-module.exports = { DEV_DIRECTORY, PREVIEW_DIRECTORY, ROOT_DIRECTORY };
+module.exports = {
+  DEV_DIRECTORY: path.join(ROOT_DIRECTORY, "dev"),
+  PREVIEW_DIRECTORY: path.resolve(ROOT_DIRECTORY, process.env.PREVIEW_DIRECTORY || "dev/dist"),
+  ROOT_DIRECTORY,
+  SCREENSHOT_DIRECTORY: path.resolve(
+    ROOT_DIRECTORY,
+    process.env.SCREENSHOT_DIRECTORY || "screenshots"
+  ),
+};

@@ -1,0 +1,7 @@
+import { pressButton } from "../support/steps";
+
+export const states = [
+  { name: "first-card" },
+  { name: "second-card", steps: [pressButton("Next")] },
+  { name: "third-card", steps: [pressButton("Next"), pressButton("Next")] },
+];

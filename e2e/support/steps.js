@@ -1,0 +1,34 @@
+// Each function returns a step: an async function of the Playwright page.
+// A string `name` must equal the whole accessible name. Pass a RegExp to match a part of it.
+
+const LONG_PRESS_MILLISECONDS = 800;
+
+/** A sheet renders after the screen under it, so the last match is the one on top. */
+export function getButton(page, name) {
+  return page.getByRole("button", { exact: true, name }).last();
+}
+
+export function pressButton(name) {
+  return (page) => getButton(page, name).click();
+}
+
+export function longPressButton(name) {
+  return (page) => getButton(page, name).click({ delay: LONG_PRESS_MILLISECONDS });
+}
+
+export function fillField(name, text) {
+  return (page) => page.getByRole("textbox", { exact: true, name }).fill(text);
+}
+
+/** Waits until text is rendered, without scrolling. */
+export function waitForText(text) {
+  return (page) => page.getByText(text).last().waitFor();
+}
+
+export function scrollToText(text) {
+  return (page) =>
+    page
+      .getByText(text)
+      .last()
+      .evaluate((element) => element.scrollIntoView({ block: "center" }));
+}
