@@ -1,0 +1,65 @@
+import { readCheckIns, writeCheckIns } from "../storage/checkInsTable";
+import { writeEarnedBadges } from "../storage/earnedBadgesTable";
+import { migrateDatabase } from "../storage/migrations";
+import { writeSettings } from "../storage/settingsTable";
+import { createEmptyUserData } from "../storage/userData";
+import { createMemoryConnection } from "./memoryConnection";
+
+export function createEmptyConnection() {
+  return createMemoryConnection(global.SQL);
+}
+
+export async function createMigratedConnection() {
+  const connection = createEmptyConnection();
+  await migrateDatabase(connection);
+
+  return connection;
+}
+
+/** Stores the data of an onboarded user, whose first launch is their first check-in, or today. */
+export async function seedUserData(
+  connection,
+  { checkIns = [], earnedBadges = [], settings },
+  today
+) {
+  const defaults = createEmptyUserData(checkIns[0]?.date ?? today).settings;
+
+  await migrateDatabase(connection);
+  await writeCheckIns(connection, checkIns);
+  await writeEarnedBadges(connection, earnedBadges);
+  await writeSettings(connection, defaults, { onboardingDone: true, ...settings });
+}
+
+/** Returns the stored check-ins in the form that createCheckIns takes. */
+export async function readOutcomesByDate(connection) {
+  const checkIns = await readCheckIns(connection);
+
+  return Object.fromEntries(checkIns.map(({ date, outcome }) => [date, outcome]));
+}
+
+export async function readNotesByDate(connection) {
+  const checkIns = await readCheckIns(connection);
+
+  return Object.fromEntries(checkIns.map(({ date, note }) => [date, note]));
+}
+
+/** Makes every statement that matches pattern throw error. Returns a function that stops it. */
+export function failStatements(connection, pattern, error = new Error("database or disk is full")) {
+  connection.onStatement = (sql) => {
+    if (pattern.test(sql)) {
+      throw error;
+    }
+  };
+
+  return () => {
+    connection.onStatement = () => {};
+  };
+}
+
+/** Returns an array that receives the SQL of every later statement. */
+export function recordStatements(connection) {
+  const statements = [];
+  connection.onStatement = (sql) => statements.push(sql);
+
+  return statements;
+}

@@ -1,0 +1,74 @@
+import { createClock } from "../platform/clock";
+import { createEmptyConnection } from "./database";
+import { createFakeDiagnostics } from "./fakeDiagnostics";
+
+/** Unless a test sets `now`, it runs on Thursday 2027-01-21 at 20:00. */
+const DEFAULT_NOW = "2027-01-21T20:00Z";
+const DEFAULT_LOCALE = {
+  firstWeekday: 0,
+  languageTag: "en-US",
+  regionCode: "US",
+  uses24HourClock: false,
+};
+
+/**
+ * Returns the deviceServices of a phone with an empty database, which `connection` exposes.
+ * now is an ISO instant with a UTC offset, and locale overrides fields of the en-US locale.
+ */
+export function createFakeDevice({ locale, now = DEFAULT_NOW, timeZone = "UTC" } = {}) {
+  const connection = createEmptyConnection();
+
+  return {
+    appLifecycle: createFakeLifecycle(),
+    clock: createSettableClock(now, timeZone),
+    connection,
+    diagnostics: createFakeDiagnostics(),
+    haptics: { play: jest.fn(async () => {}) },
+    localization: { getLocale: jest.fn(() => ({ ...DEFAULT_LOCALE, ...locale })) },
+    onboardingFlag: createFakeOnboardingFlag(),
+    openConnection: jest.fn(async () => connection),
+    splashScreen: { hide: jest.fn(), preventAutoHide: jest.fn() },
+  };
+}
+
+/** The real clock. It advances with Jest's fake timers; setNow moves it without firing any. */
+function createSettableClock(initialNow, initialTimeZone) {
+  let offsetMs = Date.parse(initialNow) - Date.now();
+  let timeZone = initialTimeZone;
+
+  return {
+    ...createClock({ getNow: () => new Date(Date.now() + offsetMs), getTimeZone: () => timeZone }),
+    setNow(now) {
+      offsetMs = Date.parse(now) - Date.now();
+    },
+    setTimeZone(nextTimeZone) {
+      timeZone = nextTimeZone;
+    },
+  };
+}
+
+function createFakeLifecycle() {
+  const listeners = new Set();
+
+  return {
+    emit(appState) {
+      [...listeners].forEach((listener) => listener(appState));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+function createFakeOnboardingFlag() {
+  let storedValue = false;
+
+  return {
+    read: jest.fn(async () => storedValue),
+    write: jest.fn(async (isDone) => {
+      storedValue = isDone;
+    }),
+  };
+}

@@ -1,0 +1,32 @@
+import { launchApp } from "../actions/launch";
+import { createServices } from "../actions/services";
+import { seedUserData } from "./database";
+import { createFakeDevice } from "./fakeDevice";
+
+/**
+ * Returns a fake device that holds an onboarded user's data or, with isFreshInstall, no data.
+ * The other options are those of createFakeDevice and seedUserData.
+ */
+export async function createSeededDevice({ isFreshInstall = false, ...options } = {}) {
+  const device = createFakeDevice(options);
+
+  if (!isFreshInstall) {
+    await seedUserData(device.connection, options, device.clock.getToday());
+    await device.onboardingFlag.write(true);
+  }
+
+  return device;
+}
+
+/** Returns the real services after a launch on device. A second call simulates a restart. */
+export async function launchOnDevice(device) {
+  const services = createServices(device);
+  await launchApp(services);
+
+  return services;
+}
+
+/** Returns launched services. options are those of createSeededDevice. */
+export async function createTestServices(options) {
+  return launchOnDevice(await createSeededDevice(options));
+}

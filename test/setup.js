@@ -1,0 +1,21 @@
+import "@shopify/react-native-skia/jestSetup";
+import { setUpTests } from "react-native-reanimated";
+
+// expo-router/testing-library installs Reanimated's mock, whose makeMutable() lacks get().
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock")
+);
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest")
+);
+
+// The test renderer has no native view tags, and the sheet warns when its scroll view has none.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+
+// React captures a stack trace for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
+setUpTests();
