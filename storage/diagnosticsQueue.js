@@ -8,7 +8,7 @@ const NO_OP_SENDER = { send: async () => false };
  * sender.send(events) resolves to true when it delivered the events.
  */
 export function createDiagnosticsQueue(database, sender = NO_OP_SENDER) {
-  // An event waits here while the database is closed, as it is after a failed migration.
+  // An event waits here until it is written: the database may be closed, or the disk full.
   let bufferedEvents = [];
 
   /** event is { errorName, occurredAt, type }. */
@@ -35,8 +35,9 @@ export function createDiagnosticsQueue(database, sender = NO_OP_SENDER) {
   }
 
   async function writeBufferedEvents(connection) {
-    for (const event of bufferedEvents.splice(0)) {
-      await connection.withTransactionAsync(() => enqueueEvent(connection, event));
+    while (bufferedEvents.length > 0) {
+      await connection.withTransactionAsync(() => enqueueEvent(connection, bufferedEvents[0]));
+      bufferedEvents.shift();
     }
   }
 
