@@ -15,6 +15,12 @@ jest.mock("react-native-keyboard-controller", () =>
 // The test renderer has no native view tags, and the sheet warns when its scroll view has none.
 jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
 
+// Gesture Handler binds setImmediate on import, but renderRouter installs a new fake clock, so a
+// gesture would keep the callbacks of its first render.
+jest.mock("react-native-gesture-handler/src/ghQueueMicrotask", () => ({
+  ghQueueMicrotask: (callback) => setImmediate(callback),
+}));
+
 // React captures a stack trace for every element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 
