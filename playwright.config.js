@@ -27,7 +27,11 @@ module.exports = defineConfig({
   use: {
     actionTimeout: 15_000,
     baseURL: PREVIEW_URL,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      // Chromium can reach no host but the preview server.
+      args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1"],
+      executablePath: findChromium(),
+    },
     locale: "en-US",
     timezoneId: "America/New_York",
     viewport: { width: 390, height: 844 },

@@ -9,7 +9,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { SCREENSHOT_DIRECTORY } from "../scripts/directories";
-import { test } from "./support/fixtures";
+import { sharedPageTest, test } from "./support/fixtures";
 import { openPreview, waitUntilIdle } from "./support/preview";
 
 const DEFAULT_NOW = "2027-01-21T20:41";
@@ -17,7 +17,9 @@ const PALETTES = process.env.SCREENSHOT_PALETTES.split(",");
 const STATE_DIRECTORY = path.join(__dirname, "states");
 
 for (const { logsErrors, name, steps = [], ...location } of loadStates()) {
-  test(name, async ({ consoleErrors, page }, { project }) => {
+  const defineTest = location.scenario ? sharedPageTest : test;
+
+  defineTest(name, async ({ consoleErrors, page }, { project }) => {
     await openPreview(page, { now: DEFAULT_NOW, ...location });
 
     for (const runStep of steps) {

@@ -13,4 +13,5 @@ if (!fs.existsSync(path.join(PREVIEW_DIRECTORY, "index.html"))) {
 }
 
 const port = Number(process.argv[2]);
-http.createServer(sirv(PREVIEW_DIRECTORY, { single: true })).listen(port, "127.0.0.1");
+const handleRequest = sirv(PREVIEW_DIRECTORY, { etag: true, single: true });
+http.createServer(handleRequest).listen(port, "127.0.0.1");

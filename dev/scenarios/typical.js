@@ -1,7 +1,7 @@
 /** Five months with some notes: a best streak of 12, a streak of 4, and today unlogged. */
 export const scenario = {
   history: {
-    dayCount: 150,
+    dayCount: 155,
     loggedRate: 0.9,
     notesByDaysAgo: {
       5: "Birthday dinner, and I arrived very hungry",
