@@ -8,15 +8,18 @@ const PROMPT_RULES = [
   { name: "yesterday", isDue: isYesterdayPromptDue },
 ];
 
-/** Returns the name of the one prompt that the Today tab shows for the store's state, or null. */
+/**
+ * Returns the name of the one prompt that the Today tab shows, or null. state is the store's state
+ * plus checkInTime: the local time at which today's check-in was created, or null without one.
+ */
 export function selectTodayPrompt(state) {
   return PROMPT_RULES.find(({ isDue }) => isDue(state))?.name ?? null;
 }
 
 function isMoveToYesterdayDue(state) {
   return (
-    state.currentTime < LATE_NIGHT_END_TIME &&
-    findByDate(state.checkIns, state.today) !== null &&
+    state.checkInTime !== null &&
+    state.checkInTime < LATE_NIGHT_END_TIME &&
     isYesterdayUnanswered(state)
   );
 }

@@ -75,6 +75,15 @@ describe("Move to yesterday", () => {
     expect(await readNotesByDate(connection)).toEqual({ "2027-01-20": "Late snack" });
   });
 
+  test("is still offered in the morning", async () => {
+    const app = await renderApp({ now: "2027-01-21T00:30Z", settings: SETTINGS });
+    await pressButton("Good day");
+
+    await resumeAppAt(app, "2027-01-21T08:00Z");
+
+    expect(getButton("Move to yesterday")).toBeOnTheScreen();
+  });
+
   test("is not offered for a check-in made at 04:00", async () => {
     await renderApp({ now: "2027-01-21T04:00Z", settings: SETTINGS });
 

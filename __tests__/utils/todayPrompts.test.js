@@ -25,8 +25,8 @@ test.each([
   ["00:00", "moveToYesterday"],
   ["03:59", "moveToYesterday"],
   ["04:00", "yesterday"],
-])("at %s with today logged, selects %p", (currentTime, expectedName) => {
-  expect(selectPrompt({ currentTime, outcomesByDate: { "2027-01-21": "good" } })).toBe(
+])("with today logged at %s, selects %p", (checkInTime, expectedName) => {
+  expect(selectPrompt({ checkInTime, outcomesByDate: { "2027-01-21": "good" } })).toBe(
     expectedName
   );
 });
@@ -34,13 +34,13 @@ test.each([
 test("offers no move onto a logged yesterday", () => {
   const outcomesByDate = { "2027-01-20": "good", "2027-01-21": "good" };
 
-  expect(selectPrompt({ currentTime: "00:30", outcomesByDate })).toBeNull();
+  expect(selectPrompt({ checkInTime: "00:30", outcomesByDate })).toBeNull();
 });
 
-function selectPrompt({ currentTime = "20:00", outcomesByDate = {}, settings }) {
+function selectPrompt({ checkInTime = null, outcomesByDate = {}, settings }) {
   return selectTodayPrompt({
     checkIns: createCheckIns(outcomesByDate),
-    currentTime,
+    checkInTime,
     settings: { ...DEFAULT_SETTINGS, firstLaunchDate: "2027-01-01", ...settings },
     today: "2027-01-21",
   });

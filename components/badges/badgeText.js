@@ -1,7 +1,7 @@
 import { formatCount } from "../../utils/textFormats";
 
 const REQUIREMENT_FORMATS = {
-  comeback: () => "A good day after a challenging one",
+  comeback: () => "Challenging, then good",
   streak: (threshold) => `${threshold}-day streak`,
   totalGood: (threshold) => `${threshold} good days`,
   totalLogged: (threshold) => `${threshold} days logged`,

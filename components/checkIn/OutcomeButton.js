@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   compact: { paddingLeft: SPACING.sm },
-  compactLabel: { fontSize: 15 },
+  compactLabel: { fontSize: 14 },
   confirming: { zIndex: 1 },
   icons: { flexDirection: "row", justifyContent: "space-between", paddingRight: SPACING.md },
   sideBySide: { flex: 1 },

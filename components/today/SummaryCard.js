@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { createThemedStyles } from "../../context/theme";
-import { RADIUS, SPACING } from "../../design";
+import { RADIUS, SPACING, TYPOGRAPHY } from "../../design";
 import { formatCount } from "../../utils/textFormats";
 import { RecentCheckInsRow } from "../checkIn";
 import { Card, layoutStyles, ThemedText, useLayoutMode } from "../ui";
@@ -10,12 +10,12 @@ const MAX_DISPLAY_FONT_SCALE = 1.3;
 /** summary is the result of summarizeToday. */
 export default function SummaryCard({ onOpenDay, summary }) {
   const styles = useStyles();
-  const { isLargeText } = useLayoutMode();
+  const { isCompact, isLargeText } = useLayoutMode();
   const { bestStreak, currentStreak, recentDays } = summary;
 
   return (
     <Card style={styles.card}>
-      <View style={isLargeText ? styles.stackedHeader : layoutStyles.row}>
+      <View style={isLargeText ? styles.stackedHeader : [layoutStyles.row, styles.header]}>
         <View
           accessible
           aria-label={`Current streak: ${formatCount(currentStreak, "day")}`}
@@ -24,7 +24,7 @@ export default function SummaryCard({ onOpenDay, summary }) {
           <ThemedText
             color={currentStreak === 0 ? "secondaryText" : "text"}
             maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-            variant="display"
+            variant={currentStreak < (isCompact ? 100 : 1000) ? "display" : "title"}
           >
             {currentStreak}
           </ThemedText>
@@ -73,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 5,
   },
   card: { gap: 0, paddingTop: SPACING.sm },
+  header: { minHeight: TYPOGRAPHY.display.lineHeight },
   labelRow: { alignItems: "flex-end" },
   stackedHeader: { paddingBottom: SPACING.xs },
 }));

@@ -2,12 +2,15 @@ import { View } from "react-native";
 import CircleButton from "./CircleButton";
 import { layoutStyles } from "./layoutStyles";
 import ThemedText from "./ThemedText";
+import { useLayoutMode } from "./useLayoutMode";
 
 export default function ModalHeader({ onClose, subtitle, title }) {
+  const { isCompact } = useLayoutMode();
+
   return (
     <View style={layoutStyles.row}>
       <View style={layoutStyles.fill}>
-        <ThemedText role="heading" variant="sheetTitle">
+        <ThemedText role="heading" variant={isCompact ? "heading" : "sheetTitle"}>
           {title}
         </ThemedText>
         {subtitle ? (

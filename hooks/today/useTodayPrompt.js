@@ -1,5 +1,6 @@
 import { moveCheckInToPreviousDate } from "../../actions/checkIns";
 import { updateSettings } from "../../actions/settings";
+import { useServices } from "../../context/services";
 import { useShowToast } from "../../context/toast";
 import { addDays } from "../../utils/localDates";
 import { selectTodayPrompt } from "../../utils/todayPrompts";
@@ -9,9 +10,11 @@ import { useAppStore, useToday } from "../useAppStore";
 import { useSaveAction } from "../useSaveAction";
 
 /** Returns { accept, dismiss, name } for the prompt that is due, or null. */
-export function useTodayPrompt(noteDraft) {
+export function useTodayPrompt({ checkIn, noteDraft }) {
+  const { clock } = useServices();
   const today = useToday();
-  const name = useAppStore(selectTodayPrompt);
+  const checkInTime = checkIn ? clock.getLocalTime(new Date(checkIn.createdAt)).time : null;
+  const name = useAppStore((state) => selectTodayPrompt({ ...state, checkInTime }));
   const showToast = useShowToast();
   const saveOutcome = useSaveOutcome();
   const runMoveCheckIn = useSaveAction(moveCheckInToPreviousDate);

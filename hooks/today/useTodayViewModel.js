@@ -11,7 +11,7 @@ export function useTodayViewModel() {
   const maxStreakLength = useSetting("maxStreakLength");
   const badgeStatuses = useBadgeStatuses();
   const editor = useDayEditor(today);
-  const prompt = useTodayPrompt(editor.noteDraft);
+  const prompt = useTodayPrompt(editor);
 
   return {
     editor,
