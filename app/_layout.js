@@ -7,7 +7,7 @@ import { useAppViewModel } from "../hooks/useAppViewModel";
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function AppLayout() {
-  const { colorScheme, isOnboardingDone, loadStatus, locale, recordRenderError, retryLaunch } =
+  const { colorScheme, loadStatus, locale, recordRenderError, retryLaunch, routeGuards } =
     useAppViewModel();
 
   if (loadStatus === "loading") {
@@ -18,7 +18,7 @@ export default function AppLayout() {
     <AppProviders colorScheme={colorScheme} locale={locale}>
       <ErrorBoundary onError={recordRenderError}>
         {loadStatus === "ready" ? (
-          <RootStack isOnboardingDone={isOnboardingDone} />
+          <RootStack {...routeGuards} />
         ) : (
           <ErrorScreen cause={loadStatus} onRetry={retryLaunch} />
         )}

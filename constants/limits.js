@@ -3,6 +3,8 @@ export const EDIT_WINDOW_DAYS = 7;
 
 export const MAX_NOTE_LENGTH = 280;
 
+export const MIN_CHECK_INS_FOR_STATS = 3;
+
 export const MAX_DIAGNOSTIC_EVENTS = 500;
 
 /** A check-in made before this local time may have been meant for the previous date. */

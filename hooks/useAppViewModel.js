@@ -16,6 +16,7 @@ export function useAppViewModel() {
   const locale = useAppStore((state) => state.locale);
   const appearance = useSetting("appearance");
   const isOnboardingDone = useSetting("onboardingDone");
+  const isWeightEnabled = useSetting("weightEnabled");
   const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const loadStatus = areFontsLoaded || fontError ? dataStatus : "loading";
 
@@ -33,10 +34,10 @@ export function useAppViewModel() {
 
   return {
     colorScheme: appearance === "system" ? systemColorScheme : appearance,
-    isOnboardingDone,
     loadStatus,
     locale,
     recordRenderError: (error) => recordFailure(services, "render-failed", error),
     retryLaunch: () => launchApp(services),
+    routeGuards: { isOnboardingDone, isWeightEnabled },
   };
 }

@@ -1,5 +1,7 @@
+import { randomUUID } from "expo-crypto";
 import { appLifecycle } from "./appLifecycle";
 import { createClock } from "./clock";
+import DateTimePicker from "./DateTimePicker";
 import { haptics } from "./haptics";
 import { localization } from "./localization";
 import { onboardingFlag } from "./onboardingFlag";
@@ -11,6 +13,8 @@ export function createDeviceServices() {
   return {
     appLifecycle,
     clock: createClock(),
+    createId: randomUUID,
+    DateTimePicker,
     haptics,
     localization,
     onboardingFlag,

@@ -2,6 +2,7 @@ import { DEFAULT_SETTINGS } from "../constants/defaultSettings";
 import { readCheckIns } from "./checkInsTable";
 import { readEarnedBadges } from "./earnedBadgesTable";
 import { readSettings } from "./settingsTable";
+import { readWeightEntries } from "./weightEntriesTable";
 
 /** Returns the user data of an installation whose first launch is today. */
 export function createEmptyUserData(today) {
@@ -9,6 +10,7 @@ export function createEmptyUserData(today) {
     checkIns: [],
     earnedBadges: [],
     settings: { ...DEFAULT_SETTINGS, firstLaunchDate: today },
+    weightEntries: [],
   };
 }
 
@@ -17,5 +19,6 @@ export async function readUserData(connection, today) {
     checkIns: await readCheckIns(connection),
     earnedBadges: await readEarnedBadges(connection),
     settings: (await readSettings(connection)) ?? createEmptyUserData(today).settings,
+    weightEntries: await readWeightEntries(connection),
   };
 }

@@ -1,3 +1,21 @@
+/** Returns a Map from each getKey(item) to its items, both in order of first appearance. */
+export function groupItems(items, getKey) {
+  const groups = new Map();
+
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+
+  return groups;
+}
+
 /** Splits items into arrays of chunkSize; the last one may be shorter. */
 export function splitIntoChunks(items, chunkSize) {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>

@@ -9,7 +9,11 @@ const FORMAT_OPTIONS = {
   monthAndYear: { month: "long", year: "numeric" }, // January 2027
   narrowWeekday: { weekday: "narrow" }, // S
   shortDate: { day: "numeric", month: "short", year: "numeric" }, // Jan 16, 2027
+  shortMonth: { month: "short" }, // Jan
+  shortMonthAndDay: { day: "numeric", month: "short" }, // Jan 16
+  shortMonthAndYear: { month: "short", year: "numeric" }, // Jan 2027
   shortWeekday: { weekday: "short" }, // Sat
+  shortWeekdayAndDate: { day: "numeric", month: "short", weekday: "short" }, // Sat, Jan 16
   weekdayAndDate: { day: "numeric", month: "long", weekday: "long" }, // Saturday, January 16
   year: { year: "numeric" }, // 2027
 };

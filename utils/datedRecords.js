@@ -14,6 +14,11 @@ export function sliceByDate(records, startDate, endDate) {
   return records.slice(findStartIndex(records, startDate), findEndIndex(records, endDate));
 }
 
+/** Returns the records from startDate on. */
+export function sliceFrom(records, startDate) {
+  return records.slice(findStartIndex(records, startDate));
+}
+
 /** Returns the records up to and including endDate. */
 export function sliceUntil(records, endDate) {
   return records.slice(0, findEndIndex(records, endDate));

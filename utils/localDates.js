@@ -14,6 +14,11 @@ export function isValidDate(value) {
   );
 }
 
+/** Joins the fields of a date, without validating them. monthNumber is 1 for January. */
+export function formatLocalDate(year, monthNumber, day) {
+  return `${year}-${String(monthNumber).padStart(2, "0")}-${String(day).padStart(2, "0")}`;
+}
+
 /** Returns the number of days from 1970-01-01 to date. */
 export function toEpochDay(date) {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
@@ -70,6 +75,21 @@ export function addMonths(month, monthCount) {
   instant.setUTCMonth(instant.getUTCMonth() + monthCount);
 
   return getMonth(instant.toISOString());
+}
+
+/** Returns every month from startMonth to endMonth, inclusive. */
+export function listMonths(startMonth, endMonth) {
+  const months = [];
+
+  for (let month = startMonth; month <= endMonth; month = addMonths(month, 1)) {
+    months.push(month);
+  }
+
+  return months;
+}
+
+export function getYear(date) {
+  return date.slice(0, 4);
 }
 
 export function getFirstDateOfMonth(month) {

@@ -1,3 +1,12 @@
+/** Compares strings by code unit, which is chronological order for dates and ISO timestamps. */
+export function compareStrings(first, second) {
+  if (first === second) {
+    return 0;
+  }
+
+  return first < second ? -1 : 1;
+}
+
 /** Limits value to the range minimum to maximum. Accepts numbers, dates and months. */
 export function clampValue(value, minimum, maximum) {
   if (value > maximum) {

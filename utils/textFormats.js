@@ -1,5 +1,20 @@
 import { OUTCOME_LABELS } from "../constants/outcomes";
 
+// Sentences are English in every locale, so the weekday names inside them are too.
+const WEEKDAY_NAMES = [
+  "Sunday",
+  "Monday",
+  "Tuesday",
+  "Wednesday",
+  "Thursday",
+  "Friday",
+  "Saturday",
+];
+
+export function getWeekdayName(weekday) {
+  return WEEKDAY_NAMES[weekday];
+}
+
 /** formatCount(1, "day") is "1 day"; formatCount(2, "day") is "2 days". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;

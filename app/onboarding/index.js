@@ -1,8 +1,6 @@
+import { router } from "expo-router";
 import { IntroPager } from "../../components/onboarding";
-import { useOnboardingViewModel } from "../../hooks/useOnboardingViewModel";
 
-export default function OnboardingRoute() {
-  const { start } = useOnboardingViewModel();
-
-  return <IntroPager onFinish={start} />;
+export default function IntroRoute() {
+  return <IntroPager onFinish={() => router.navigate("/onboarding/setup")} />;
 }

@@ -1,6 +1,5 @@
 export {
-  HEIGHT as OUTCOME_ILLUSTRATION_HEIGHT,
-  default as OutcomeIllustration,
+export { default as EmptyStateCard } from "./EmptyStateCard";
 } from "./OutcomeIllustration";
 export { default as OutcomeShape, LEAF_PATH } from "./OutcomeShape";
 export { default as SceneIllustration } from "./SceneIllustration";

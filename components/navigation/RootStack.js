@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 
+const MODAL_OPTIONS = { presentation: "modal" };
 const SHEET_OPTIONS = {
   animation: "none",
   contentStyle: { backgroundColor: "transparent" },
@@ -7,7 +8,7 @@ const SHEET_OPTIONS = {
 };
 
 /** Declares every route. When a guard turns false, its routes leave the history. */
-export default function RootStack({ isOnboardingDone }) {
+export default function RootStack({ isOnboardingDone, isWeightEnabled }) {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isOnboardingDone}>
@@ -17,9 +18,13 @@ export default function RootStack({ isOnboardingDone }) {
         <Stack.Screen name="celebration" options={SHEET_OPTIONS} />
         <Stack.Screen name="clear-today" options={SHEET_OPTIONS} />
         <Stack.Screen name="day/[date]" options={SHEET_OPTIONS} />
+        <Stack.Protected guard={isWeightEnabled}>
+          <Stack.Screen name="weight/index" />
+          <Stack.Screen name="weight/entry" options={MODAL_OPTIONS} />
+        </Stack.Protected>
       </Stack.Protected>
       <Stack.Protected guard={!isOnboardingDone}>
-        <Stack.Screen name="onboarding/index" options={{ animation: "fade" }} />
+        <Stack.Screen name="onboarding" options={{ animation: "fade" }} />
       </Stack.Protected>
     </Stack>
   );

@@ -6,6 +6,7 @@ import { Icon, selectStyles, ThemedText, Touchable } from "../ui";
 export const TABS = {
   index: { icon: "sprout", label: "Today" },
   calendar: { icon: "calendar", label: "Calendar" },
+  stats: { icon: "chart", label: "Stats" },
   badges: { icon: "award", label: "Badges" },
 };
 

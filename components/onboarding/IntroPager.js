@@ -28,7 +28,7 @@ const PAGES = [
 const LAST_PAGE_INDEX = PAGES.length - 1;
 const MAX_ILLUSTRATION_SIZE = 260;
 
-/** The three introduction cards. Start, on the last card, calls onFinish. */
+/** The three introduction cards. Skip, and Next on the last card, call onFinish. */
 export default function IntroPager({ onFinish }) {
   const { height, width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
@@ -40,9 +40,12 @@ export default function IntroPager({ onFinish }) {
     setPageIndex(clampValue(Math.round(nativeEvent.contentOffset.x / width), 0, LAST_PAGE_INDEX));
   }
 
-  function showPage(index) {
-    setPageIndex(index);
-    scrollViewRef.current.scrollTo({ animated: !isMotionReduced, x: index * width });
+  function handleNext() {
+    if (pageIndex === LAST_PAGE_INDEX) {
+      onFinish();
+    } else {
+      scrollViewRef.current.scrollTo({ animated: !isMotionReduced, x: (pageIndex + 1) * width });
+    }
   }
 
   return (
@@ -50,17 +53,13 @@ export default function IntroPager({ onFinish }) {
       footer={
         <>
           <PageIndicator pageCount={PAGES.length} pageIndex={pageIndex} />
-          {pageIndex === LAST_PAGE_INDEX ? (
-            <Button label="Start" onPress={onFinish} />
-          ) : (
-            <Button label="Next" onPress={() => showPage(pageIndex + 1)} />
-          )}
+          <Button label="Next" onPress={handleNext} />
         </>
       }
     >
       <View style={[layoutStyles.column, styles.header]}>
         <ThemedText variant="sheetTitle">Lovage</ThemedText>
-        <Button label="Skip" onPress={() => showPage(LAST_PAGE_INDEX)} variant="plain" />
+        <Button label="Skip" onPress={onFinish} variant="plain" />
       </View>
       <ScrollView
         horizontal

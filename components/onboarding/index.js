@@ -1,1 +1,2 @@
 export { default as IntroPager } from "./IntroPager";
+export { default as WeightUnitChoice } from "./WeightUnitChoice";

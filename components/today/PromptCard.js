@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../design";
-import { Card, CircleButton, layoutStyles, ThemedText } from "../ui";
+import { Card, CardHeader, CircleButton, layoutStyles } from "../ui";
 
 /** A dismissible suggestion. children are its buttons. */
 export default function PromptCard({ children, message, onDismiss, title }) {
@@ -8,14 +8,7 @@ export default function PromptCard({ children, message, onDismiss, title }) {
     <Card>
       <View style={styles.header}>
         <View style={layoutStyles.fill}>
-          <ThemedText role="heading" variant="bodyStrong">
-            {title}
-          </ThemedText>
-          {message ? (
-            <ThemedText color="secondaryText" variant="footnote">
-              {message}
-            </ThemedText>
-          ) : null}
+          <CardHeader description={message} title={title} />
         </View>
         <View style={styles.dismissButton}>
           <CircleButton icon="close" label="Dismiss" onPress={onDismiss} />

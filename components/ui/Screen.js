@@ -3,13 +3,26 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { SPACING } from "../../design";
 import { layoutStyles } from "./layoutStyles";
 import ScreenFrame from "./ScreenFrame";
+import ThemedText from "./ThemedText";
 
 const CARET_TO_KEYBOARD_DISTANCE = 96;
 
-/** A scrolling screen. With hasTextInput, the focused input stays above the keyboard. */
-export default function Screen({ children, footer, hasTextInput = false, isTab }) {
+/**
+ * A scrolling screen that ends with footnote, above a fixed footer. With hasTextInput, the focused
+ * input stays above the keyboard.
+ */
+export default function Screen({ children, footer, footnote, hasTextInput = false, isTab }) {
   const scrollProps = {
-    children,
+    children: (
+      <>
+        {children}
+        {footnote ? (
+          <ThemedText color="secondaryText" isCentered style={styles.footnote} variant="footnote">
+            {footnote}
+          </ThemedText>
+        ) : null}
+      </>
+    ),
     contentContainerStyle: [layoutStyles.column, styles.content],
     keyboardShouldPersistTaps: "handled",
   };
@@ -27,4 +40,5 @@ export default function Screen({ children, footer, hasTextInput = false, isTab }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.sm, paddingBottom: SPACING.lg },
+  footnote: { marginBottom: -SPACING.md, marginTop: "auto" },
 });

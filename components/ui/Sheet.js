@@ -1,6 +1,4 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useIsFocused, useNavigation } from "expo-router";
-import { useEffect, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +6,7 @@ import { createThemedStyles } from "../../context/theme";
 import { LAYOUT, RADIUS, SPACING } from "../../design";
 import { layoutStyles } from "./layoutStyles";
 import ToastHost from "./ToastHost";
+import { usePopRoute } from "./usePopRoute";
 
 /**
  * A bottom sheet that fills a transparentModal route and pops it after closing. It is as tall as
@@ -44,22 +43,6 @@ export default function Sheet({ children }) {
       <ToastHost bottomInset={insets.bottom} />
     </View>
   );
-}
-
-// The pop waits for focus: Android's Back may already have popped the route, and another route
-// may have been pushed during the closing animation.
-function usePopRoute() {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const [isPopRequested, setIsPopRequested] = useState(false);
-
-  useEffect(() => {
-    if (isPopRequested && isFocused) {
-      navigation.goBack();
-    }
-  }, [isFocused, isPopRequested, navigation]);
-
-  return () => setIsPopRequested(true);
 }
 
 function SheetBackdrop(props) {

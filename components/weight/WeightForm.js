@@ -1,0 +1,62 @@
+import { View } from "react-native";
+import { createThemedStyles } from "../../context/theme";
+import { SPACING, TYPOGRAPHY } from "../../design";
+import { Button, DateTimeRow, ErrorMessage, ListGroup, TextField, ThemedText } from "../ui";
+import { useEntryDateFormat } from "./useEntryDateFormat";
+
+const MAX_INPUT_LENGTH = 12;
+
+/** form is the result of useWeightForm. */
+export default function WeightForm({ form }) {
+  const styles = useStyles();
+  const { date, errors, isNew, remove, setDate, setText, submit, text, today, unit } = form;
+  const formatEntryDate = useEntryDateFormat(today);
+
+  return (
+    <>
+      <View style={styles.field}>
+        <TextField
+          autoFocus={isNew}
+          hasError={Boolean(errors.value)}
+          inputMode="decimal"
+          label={`Weight in ${unit}`}
+          maxLength={MAX_INPUT_LENGTH}
+          onChangeText={setText}
+          returnKeyType="done"
+          style={styles.input}
+          value={text}
+        />
+        <ThemedText aria-hidden color="secondaryText" style={styles.unit} variant="heading">
+          {unit}
+        </ThemedText>
+      </View>
+      <ErrorMessage message={errors.value} />
+      <ListGroup>
+        <DateTimeRow
+          icon="calendar"
+          maximumDate={today}
+          mode="date"
+          onChange={setDate}
+          title="Date"
+          value={date}
+          valueLabel={formatEntryDate(date)}
+        />
+      </ListGroup>
+      <ErrorMessage message={errors.date} />
+      <Button label="Save" onPress={submit} />
+      {isNew ? null : <Button label="Delete entry" onPress={remove} variant="plain" />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { justifyContent: "center" },
+  input: {
+    backgroundColor: colors.surface,
+    fontFamily: TYPOGRAPHY.display.fontFamily,
+    fontSize: 40,
+    paddingRight: 64,
+    paddingVertical: SPACING.xs,
+  },
+  unit: { pointerEvents: "none", position: "absolute", right: SPACING.md },
+}));

@@ -1,0 +1,73 @@
+import { useState } from "react";
+import { saveWeightEntry } from "../../actions/weightEntries";
+import { useServices } from "../../context/services";
+import { parseWeightInput } from "../../utils/weightInput";
+import { formatWeightNumber } from "../../utils/weightUnits";
+import { useSetting, useToday } from "../useAppStore";
+import { useSaveAction } from "../useSaveAction";
+import { useDeleteWeightEntry } from "./useDeleteWeightEntry";
+
+/** Edits the entry with entryId, or adds one when there is none. Calls onDone after a change. */
+export function useWeightForm({ entryId, onDone }) {
+  const services = useServices();
+  const today = useToday();
+  const unit = useSetting("weightUnit");
+  const runSaveEntry = useSaveAction(saveWeightEntry);
+  const deleteEntry = useDeleteWeightEntry();
+  const [entry] = useState(() => findOrCreateEntry(services, entryId));
+  const isNew = entry.valueKg === null;
+  const initialText = isNew ? "" : formatWeightNumber(entry.valueKg, unit);
+  const [text, setText] = useState(initialText);
+  const [date, setDate] = useState(entry.date);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  // Unchanged text keeps the stored value, which has more precision than is displayed.
+  const { errorMessage, valueKg } =
+    !isNew && text === initialText ? entry : parseWeightInput(text, unit);
+  const errors = {
+    date: date > today && date !== entry.date ? "Choose today or an earlier date." : undefined,
+    value: errorMessage,
+  };
+
+  async function submit() {
+    setWasSubmitted(true);
+
+    if (errors.date || errors.value) {
+      return;
+    }
+
+    const { isSaved } = await runSaveEntry({ ...entry, date, valueKg });
+
+    if (isSaved) {
+      onDone();
+    }
+  }
+
+  async function remove() {
+    if (await deleteEntry(entry)) {
+      onDone();
+    }
+  }
+
+  return {
+    date,
+    errors: wasSubmitted ? errors : {},
+    isNew,
+    remove,
+    setDate,
+    setText,
+    submit,
+    text,
+    today,
+    unit,
+  };
+}
+
+// A new entry gets its id when the form opens, so a double tap on Save writes one row.
+function findOrCreateEntry({ createId, store }, entryId) {
+  const { today, weightEntries } = store.getState();
+
+  return (
+    weightEntries.find(({ id }) => id === entryId) ?? { date: today, id: createId(), valueKg: null }
+  );
+}
