@@ -2,4 +2,6 @@
 const { DEV_DIRECTORY } = require("./directories");
 const { runExpo } = require("./runExpo");
 
-runExpo(DEV_DIRECTORY, ["start", "--go", ...process.argv.slice(2)]);
+runExpo(DEV_DIRECTORY, ["start", "--go", ...process.argv.slice(2)], {
+  isInteractive: process.stdout.isTTY,
+});
