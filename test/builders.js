@@ -31,3 +31,14 @@ export function createConsecutiveCheckIns(dayCount, endDate, outcome = "good") {
 export function createEarnedBadge(badgeId, earnedOnDate) {
   return { badgeId, earnedAt: `${earnedOnDate}T12:00:00.000Z`, earnedOnDate };
 }
+
+export function createWeightEntry({ date, ...fields }) {
+  return { createdAt: `${date}T12:00:00.000Z`, date, id: `entry-${date}`, valueKg: 70, ...fields };
+}
+
+/** Returns weight entries, sorted by date, from an object such as { "2027-01-06": 68.5 }. */
+export function createWeightEntries(kilogramsByDate) {
+  return Object.keys(kilogramsByDate)
+    .sort()
+    .map((date) => createWeightEntry({ date, valueKg: kilogramsByDate[date] }));
+}

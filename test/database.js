@@ -3,6 +3,7 @@ import { writeEarnedBadges } from "../storage/earnedBadgesTable";
 import { migrateDatabase } from "../storage/migrations";
 import { writeSettings } from "../storage/settingsTable";
 import { createEmptyUserData } from "../storage/userData";
+import { writeWeightEntries } from "../storage/weightEntriesTable";
 import { createMemoryConnection } from "./memoryConnection";
 
 export function createEmptyConnection() {
@@ -19,7 +20,7 @@ export async function createMigratedConnection() {
 /** Stores the data of an onboarded user, whose first launch is their first check-in, or today. */
 export async function seedUserData(
   connection,
-  { checkIns = [], earnedBadges = [], settings },
+  { checkIns = [], earnedBadges = [], settings, weightEntries = [] },
   today
 ) {
   const defaults = createEmptyUserData(checkIns[0]?.date ?? today).settings;
@@ -27,6 +28,7 @@ export async function seedUserData(
   await migrateDatabase(connection);
   await writeCheckIns(connection, checkIns);
   await writeEarnedBadges(connection, earnedBadges);
+  await writeWeightEntries(connection, weightEntries);
   await writeSettings(connection, defaults, { onboardingDone: true, ...settings });
 }
 

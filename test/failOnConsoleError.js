@@ -3,12 +3,15 @@
 
 import { format } from "node:util";
 
+// victory-native's dependency its-fine wraps console.error on import, which can be during a test.
+let consoleErrorSpy;
+
 beforeEach(() => {
-  jest.spyOn(console, "error").mockImplementation(() => {});
+  consoleErrorSpy = jest.spyOn(console, "error").mockImplementation(() => {});
 });
 
 afterEach(() => {
-  const messages = console.error.mock.calls.map((callArguments) => format(...callArguments));
+  const messages = consoleErrorSpy.mock.calls.map((callArguments) => format(...callArguments));
 
   if (messages.length > 0) {
     throw new Error(`Unexpected console.error:\n${messages.join("\n\n")}`);

@@ -1,5 +1,7 @@
+import { randomUUID } from "node:crypto";
 import { createClock } from "../platform/clock";
 import { createEmptyConnection } from "./database";
+import FakeDateTimePicker from "./FakeDateTimePicker";
 import { createFakeDiagnostics } from "./fakeDiagnostics";
 
 /** Unless a test sets `now`, it runs on Thursday 2027-01-21 at 20:00. */
@@ -22,6 +24,8 @@ export function createFakeDevice({ locale, now = DEFAULT_NOW, timeZone = "UTC" }
     appLifecycle: createFakeLifecycle(),
     clock: createSettableClock(now, timeZone),
     connection,
+    createId: randomUUID,
+    DateTimePicker: FakeDateTimePicker,
     diagnostics: createFakeDiagnostics(),
     haptics: { play: jest.fn(async () => {}) },
     localization: { getLocale: jest.fn(() => ({ ...DEFAULT_LOCALE, ...locale })) },

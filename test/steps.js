@@ -3,7 +3,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { advanceTime, waitUntilIdle } from "./rendering";
+import { advanceTime, CHART_PLOT_WIDTH, waitUntilIdle } from "./rendering";
 
 export function getButton(name) {
   return screen.getByRole("button", { name });
@@ -20,6 +20,19 @@ export async function pressButton(name) {
 
 export async function openTab(name) {
   fireEvent.press(screen.getByRole("tab", { name }));
+  await waitUntilIdle();
+}
+
+export async function selectOption(name) {
+  fireEvent.press(screen.getByRole("radio", { name }));
+  await waitUntilIdle();
+}
+
+/** Opens the date or time picker of the row with rowName, picks value and closes the picker. */
+export async function pickDateTime(rowName, value) {
+  await pressButton(rowName);
+  fireEvent(screen.getByTestId("date-time-picker"), "change", value);
+  fireEvent(screen.getByTestId("date-time-picker"), "close");
   await waitUntilIdle();
 }
 
@@ -43,6 +56,26 @@ export async function performGesture(gestureTestId, endEvent = {}) {
       { ...endEvent, state: State.END },
     ]);
   });
+  await waitUntilIdle();
+}
+
+/** Taps the chart with chartName at widthFraction, 0 to 1, of its plot. */
+export function tapChart(chartName, widthFraction) {
+  return fireChartGesture(`${chartName}-chart-tap`, [widthFraction]);
+}
+
+/** Drags across the chart with chartName, from its left edge to widthFraction of its plot. */
+export function scrubChart(chartName, widthFraction) {
+  return fireChartGesture(`${chartName}-chart-scrub`, [0, widthFraction]);
+}
+
+async function fireChartGesture(gestureTestId, widthFractions) {
+  const events = widthFractions.map((widthFraction) => ({
+    state: State.ACTIVE,
+    x: widthFraction * CHART_PLOT_WIDTH,
+  }));
+
+  act(() => fireGestureHandler(getByGestureTestId(gestureTestId), events));
   await waitUntilIdle();
 }
 

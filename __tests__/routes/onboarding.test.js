@@ -1,8 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { Dimensions, ScrollView } from "react-native";
 import { failStatements } from "../../test/database";
 import { renderApp } from "../../test/renderApp";
-import { pressButton, skipOnboarding } from "../../test/steps";
+import { openTab, pressButton, queryButton, selectOption, skipOnboarding } from "../../test/steps";
+
+const PAGE_WIDTH = Dimensions.get("window").width;
 
 test.each(["/", "/calendar", "/day/2027-01-21"])(
   "a fresh install opens %s on the first card",
@@ -13,21 +15,51 @@ test.each(["/", "/calendar", "/day/2027-01-21"])(
   }
 );
 
-test("Next shows the second card", async () => {
+test("Next scrolls to the second card", async () => {
   await renderApp({ isFreshInstall: true });
 
   await pressButton("Next");
 
-  expect(screen.getByLabelText("Page 2 of 3")).toBeOnTheScreen();
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ animated: true, x: PAGE_WIDTH });
 });
 
 test("a swipe shows the second card", async () => {
   await renderApp({ isFreshInstall: true });
-  const contentOffset = { x: Dimensions.get("window").width, y: 0 };
 
-  fireEvent.scroll(screen.getByTestId("intro-pager"), { nativeEvent: { contentOffset } });
+  swipeToPage(1);
 
   expect(screen.getByLabelText("Page 2 of 3")).toBeOnTheScreen();
+});
+
+test("Next on the last card opens the setup page with weight skipped", async () => {
+  await renderApp({ isFreshInstall: true });
+  swipeToPage(2);
+
+  await pressButton("Next");
+
+  expect(screen.getByRole("radio", { name: "Skip" })).toBeChecked();
+});
+
+test("skipping the weight unit hides Weight", async () => {
+  await renderApp({ isFreshInstall: true });
+
+  await skipOnboarding();
+  await openTab("Stats");
+
+  expect(queryButton("Weight")).toBeNull();
+});
+
+test.each(["kg", "lb"])("choosing %s enables the weight log in that unit", async (unit) => {
+  await renderApp({ isFreshInstall: true });
+  await pressButton("Skip");
+
+  await selectOption(unit);
+  await pressButton("Start");
+
+  await openTab("Stats");
+  await pressButton("Weight");
+  await pressButton("Add");
+  expect(screen.getByLabelText(`Weight in ${unit}`)).toBeOnTheScreen();
 });
 
 test("a restart after onboarding opens Today", async () => {
@@ -48,3 +80,9 @@ test("a failed save stays in onboarding and shows the toast", async () => {
   expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
   expect(screen.getByText("Start")).toBeOnTheScreen();
 });
+
+function swipeToPage(pageIndex) {
+  const contentOffset = { x: pageIndex * PAGE_WIDTH, y: 0 };
+
+  fireEvent.scroll(screen.getByTestId("intro-pager"), { nativeEvent: { contentOffset } });
+}
