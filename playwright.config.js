@@ -28,8 +28,12 @@ module.exports = defineConfig({
     actionTimeout: 15_000,
     baseURL: PREVIEW_URL,
     launchOptions: {
-      // Chromium can reach no host but the preview server.
-      args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1"],
+      args: [
+        // Phones do not hint glyphs, and hinting changes the width of text.
+        "--font-render-hinting=none",
+        // Chromium can reach no host but the preview server.
+        "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
+      ],
       executablePath: findChromium(),
     },
     locale: "en-US",

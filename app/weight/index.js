@@ -57,7 +57,7 @@ export default function WeightRoute() {
         />
       ) : (
         <>
-          <WeightSummaryCard points={points} today={today} unit={unit} />
+          <WeightSummaryCard entries={entries} points={points} today={today} unit={unit} />
           <SectionLabel>Entries</SectionLabel>
         </>
       )}

@@ -6,13 +6,13 @@ import WeightChart from "./WeightChart";
 
 const MAX_DAYS_WITHOUT_YEAR = 330;
 
-/** points, from calculateTrendPoints, is not empty. */
-export default function WeightSummaryCard({ points, today, unit }) {
+/** entries and points, from summarizeWeight, are not empty. */
+export default function WeightSummaryCard({ entries, points, today, unit }) {
   const { formatDate } = useDateFormatter();
-  const firstPoint = points[0];
-  const lastPoint = points.at(-1);
+  const firstEntry = entries[0];
+  const lastEntry = entries.at(-1);
   const dateFormat =
-    countDaysBetween(firstPoint.date, today) > MAX_DAYS_WITHOUT_YEAR
+    countDaysBetween(firstEntry.date, today) > MAX_DAYS_WITHOUT_YEAR
       ? "shortMonthAndYear"
       : "shortMonthAndDay";
 
@@ -20,13 +20,13 @@ export default function WeightSummaryCard({ points, today, unit }) {
     <Card>
       <MetricRow
         metrics={[
-          { label: "Latest", value: formatWeight(lastPoint.valueKg, unit) },
+          { label: "Latest", value: formatWeight(lastEntry.valueKg, unit) },
           {
-            label: `Since ${formatDate(firstPoint.date, dateFormat)}`,
+            label: `Since ${formatDate(firstEntry.date, dateFormat)}`,
             value:
-              points.length === 1
+              entries.length === 1
                 ? "—"
-                : formatWeightChange(firstPoint.valueKg, lastPoint.valueKg, unit),
+                : formatWeightChange(firstEntry.valueKg, lastEntry.valueKg, unit),
           },
         ]}
       />

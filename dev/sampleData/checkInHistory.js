@@ -32,7 +32,7 @@ export function generateCheckIns(today, historyOptions) {
     if (outcome) {
       const date = addDays(today, -daysAgo);
       const note = options.notesByDaysAgo[daysAgo] ?? sampleNote(getRandom, outcome, options);
-      const timestamp = `${date}T00:00:00.000Z`;
+      const timestamp = `${date}T18:00:00.000Z`;
       checkIns.push({ createdAt: timestamp, date, note, outcome, updatedAt: timestamp });
     }
   }

@@ -3,13 +3,16 @@ import { writeCheckIns } from "../../storage/checkInsTable";
 import { migrateDatabase } from "../../storage/migrations";
 import { writeSettings } from "../../storage/settingsTable";
 import { createEmptyUserData } from "../../storage/userData";
+import { writeWeightEntries } from "../../storage/weightEntriesTable";
 import { generateCheckIns } from "./checkInHistory";
+import { generateWeightEntries } from "./weightHistory";
 
 /**
  * Fills an empty database with the data of an onboarded user, and the badges that it has earned.
  * Every field of scenario is optional:
  *
  * - history: the options of generateCheckIns.
+ * - weights: the options of generateWeightEntries.
  * - settings: values that replace the default settings.
  * - prepareDatabase(connection, today): runs last, to write other tables or to inject a fault.
  */
@@ -19,6 +22,7 @@ export async function seedDatabase(connection, scenario, today) {
 
   await migrateDatabase(connection);
   await writeCheckIns(connection, checkIns);
+  await writeWeightEntries(connection, generateWeightEntries(today, scenario.weights));
   const settings = await writeSettings(connection, emptyUserData.settings, {
     onboardingDone: true,
     ...scenario.settings,

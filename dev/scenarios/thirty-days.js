@@ -1,2 +1,6 @@
-/** 30 consecutive check-ins up to yesterday. */
-export const scenario = { history: { dayCount: 30 } };
+/** 30 consecutive check-ins up to yesterday, and as many daily weights. */
+export const scenario = {
+  history: { dayCount: 30 },
+  settings: { weightEnabled: true },
+  weights: { entryCount: 30 },
+};

@@ -9,4 +9,6 @@ export const scenario = {
     },
     recentPattern: "CGGGGGGGGGGGGCGG-GCGG-GCGGGG-",
   },
+  settings: { weightEnabled: true },
+  weights: { entryCount: 50, intervalDays: 3 },
 };

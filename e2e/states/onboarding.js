@@ -4,4 +4,5 @@ export const states = [
   { name: "first-card" },
   { name: "second-card", steps: [pressButton("Next")] },
   { name: "third-card", steps: [pressButton("Next"), pressButton("Next")] },
+  { name: "setup", steps: [pressButton("Skip")] },
 ];

@@ -12,6 +12,24 @@ export function pressButton(name) {
   return (page) => getButton(page, name).click();
 }
 
+export function selectSegment(name) {
+  return (page) => page.getByRole("radio", { exact: true, name }).last().click();
+}
+
+export function touchChart(chartName) {
+  return (page) => page.getByTestId(`${chartName}-chart-plot`).click();
+}
+
+export function swipeButtonLeft(name) {
+  return async (page) => {
+    await getButton(page, name).hover();
+    const { height, x, y } = await getButton(page, name).boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x, y + height / 2, { steps: 10 });
+    await page.mouse.up();
+  };
+}
+
 export function longPressButton(name) {
   return (page) => getButton(page, name).click({ delay: LONG_PRESS_MILLISECONDS });
 }

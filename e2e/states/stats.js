@@ -1,0 +1,19 @@
+import { scrollToText, touchChart } from "../support/steps";
+
+const SHOW_CHARTS = scrollToText("By month");
+
+export const states = [
+  { name: "empty", scenario: "first-day" },
+  { name: "totals", scenario: "typical" },
+  { name: "no-recent-logs", scenario: "long-gaps" },
+  { name: "charts", scenario: "typical", steps: [SHOW_CHARTS] },
+  {
+    name: "charts-touched",
+    scenario: "typical",
+    steps: [touchChart("weekday"), touchChart("monthly"), SHOW_CHARTS],
+  },
+  { name: "charts-one-point", scenario: "three-days", steps: [SHOW_CHARTS] },
+  { name: "charts-equal-values", scenario: "equal-values", steps: [SHOW_CHARTS] },
+  { name: "charts-gaps", scenario: "long-gaps", steps: [SHOW_CHARTS] },
+  { name: "charts-ten-years", scenario: "ten-years", steps: [SHOW_CHARTS] },
+].map((state) => ({ path: "/stats", ...state }));
