@@ -28,7 +28,11 @@ export async function launchApp(services) {
     await writeOnboardingFlag(services);
   }
 
-  await diagnostics.flush();
+  // A failed launch records its event before diagnosticsEnabled can be read.
+  await (store.getState().settings.diagnosticsEnabled ? diagnostics.flush() : diagnostics.clear());
+
+  // The receiver of a shared file may read it after the share sheet closes, so it is deleted here.
+  await runBestEffort(services, "cleanup-failed", services.sharing.deleteSharedFiles);
 }
 
 async function loadUserData({ database, store }) {

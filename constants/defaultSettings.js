@@ -1,9 +1,8 @@
-export const DEFAULT_SETTINGS = {
+/** Settings that belong to the person. They are the `settings` of an export. */
+export const PORTABLE_SETTINGS = {
   appearance: "system",
   diagnosticsEnabled: true,
   firstLaunchDate: null,
-  maxStreakLength: 0,
-  notificationId: null,
   onboardingDone: false,
   reminderEnabled: false,
   reminderTime: "20:00",
@@ -11,3 +10,13 @@ export const DEFAULT_SETTINGS = {
   weightUnit: "kg",
   yesterdayPromptDismissedOn: null,
 };
+
+/** Settings that only have a meaning on the phone that stored them. */
+const DEVICE_SETTINGS = {
+  lastReminderResponseId: null,
+  notificationId: null,
+  reminderBlocked: false,
+};
+
+/** One column of the settings table per key. */
+export const DEFAULT_SETTINGS = { ...PORTABLE_SETTINGS, ...DEVICE_SETTINGS, maxStreakLength: 0 };

@@ -20,6 +20,7 @@ export const PALETTES = {
     surface: "#FFFFFF",
     surfaceVariant: "#ECE9E0",
     switchThumb: "#FFFFFF",
+    switchTrack: "#2F7250",
     text: "#1A1F1B",
   },
   dark: {
@@ -42,6 +43,7 @@ export const PALETTES = {
     surface: "#1C211E",
     surfaceVariant: "#29302B",
     switchThumb: "#FFFFFF",
+    switchTrack: "#4F9A6C",
     text: "#F3F4EF",
   },
 };

@@ -2,6 +2,14 @@ import { router } from "expo-router";
 
 // router.navigate, unlike router.push, opens a route only once on a double tap.
 
+export function openToday() {
+  if (router.canDismiss()) {
+    router.dismissAll();
+  }
+
+  router.navigate("/");
+}
+
 export function openDay(date) {
   router.navigate(`/day/${date}`);
 }

@@ -1,14 +1,16 @@
 import { useState } from "react";
 import { finishOnboarding } from "../actions/onboarding";
-import { useSaveAction } from "./useSaveAction";
+import { useReminderSettings } from "./reminders/useReminderSettings";
+import { useSaveAction } from "./useAction";
 
 export function useOnboardingViewModel() {
   const runFinishOnboarding = useSaveAction(finishOnboarding);
+  const reminder = useReminderSettings();
   const [weightUnit, setWeightUnit] = useState(null);
 
   function start() {
     runFinishOnboarding(weightUnit ? { weightEnabled: true, weightUnit } : {});
   }
 
-  return { setWeightUnit, start, weightUnit };
+  return { reminder, setWeightUnit, start, weightUnit };
 }

@@ -21,10 +21,28 @@ export function createClock({ getNow = () => new Date(), getTimeZone = () => und
     return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
   }
 
+  /** The inverse of getLocalTime. */
+  function getInstant(localTime) {
+    const wallClockMs = toWallClockMs(localTime);
+    // The first offset is read up to 14 hours away, which can be across a change of DST.
+    const estimateMs = wallClockMs - getUtcOffsetMs(wallClockMs);
+
+    return new Date(wallClockMs - getUtcOffsetMs(estimateMs));
+  }
+
+  function getUtcOffsetMs(epochMs) {
+    return toWallClockMs(getLocalTime(new Date(epochMs))) - epochMs;
+  }
+
   return {
+    getInstant,
     getLocalTime,
     getNow,
     getTimestamp: () => getNow().toISOString(),
     getToday: () => getLocalTime().date,
   };
+}
+
+function toWallClockMs({ date, time }) {
+  return Date.parse(`${date}T${time}:00Z`);
 }

@@ -1,24 +1,36 @@
 import { randomUUID } from "expo-crypto";
+import { createReminderScheduler } from "../notifications/reminderScheduler";
+import { createReminderTray } from "../notifications/reminderTray";
+import { appearance } from "./appearance";
 import { appLifecycle } from "./appLifecycle";
 import { createClock } from "./clock";
 import DateTimePicker from "./DateTimePicker";
 import { haptics } from "./haptics";
+import { links } from "./links";
 import { localization } from "./localization";
 import { onboardingFlag } from "./onboardingFlag";
+import { sharing } from "./sharing";
 import { splashScreen } from "./splashScreen";
 import { openConnection } from "./sqlite";
 
 /** Returns the phone's implementation of every service that an entry point hands in. */
 export function createDeviceServices() {
+  const clock = createClock();
+
   return {
+    appearance,
     appLifecycle,
-    clock: createClock(),
+    clock,
     createId: randomUUID,
     DateTimePicker,
     haptics,
+    links,
     localization,
     onboardingFlag,
     openConnection,
+    reminderScheduler: createReminderScheduler(clock),
+    reminderTray: createReminderTray(clock),
+    sharing,
     splashScreen,
   };
 }

@@ -4,7 +4,7 @@ import { MAX_DIAGNOSTIC_EVENTS } from "../constants/limits";
 const NO_OP_SENDER = { send: async () => false };
 
 /**
- * Creates the Diagnostics service on a SQLite queue. Neither method rejects.
+ * Creates the Diagnostics service on a SQLite queue. No method rejects.
  * sender.send(events) resolves to true when it delivered the events.
  */
 export function createDiagnosticsQueue(database, sender = NO_OP_SENDER) {
@@ -20,6 +20,14 @@ export function createDiagnosticsQueue(database, sender = NO_OP_SENDER) {
   /** Offers the queue to sender, and removes the events that it delivered. */
   async function flush() {
     await sendQueuedEvents().catch(ignoreError);
+  }
+
+  /** Discards every event. */
+  async function clear() {
+    bufferedEvents = [];
+    await database
+      .runExclusive((connection) => connection.execAsync("DELETE FROM diagnostic_events"))
+      .catch(ignoreError);
   }
 
   async function sendQueuedEvents() {
@@ -41,7 +49,7 @@ export function createDiagnosticsQueue(database, sender = NO_OP_SENDER) {
     }
   }
 
-  return { flush, record };
+  return { clear, flush, record };
 }
 
 async function enqueueEvent(connection, { errorName, occurredAt, type }) {

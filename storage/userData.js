@@ -14,6 +14,17 @@ export function createEmptyUserData(today) {
   };
 }
 
+/** Empties every table in the schema. */
+export async function deleteAllRows(connection) {
+  const tables = await connection.getAllAsync(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'"
+  );
+
+  for (const { name } of tables) {
+    await connection.execAsync(`DELETE FROM ${name}`);
+  }
+}
+
 export async function readUserData(connection, today) {
   return {
     checkIns: await readCheckIns(connection),

@@ -14,6 +14,9 @@ const FORMAT_OPTIONS = {
   shortMonthAndYear: { month: "short", year: "numeric" }, // Jan 2027
   shortWeekday: { weekday: "short" }, // Sat
   shortWeekdayAndDate: { day: "numeric", month: "short", weekday: "short" }, // Sat, Jan 16
+  time: { hour: "numeric", minute: "2-digit" }, // 8:00 PM
+  time12Hour: { hour: "numeric", hourCycle: "h12", minute: "2-digit" }, // 8:00 PM
+  time24Hour: { hour: "2-digit", hourCycle: "h23", minute: "2-digit" }, // 20:00
   weekdayAndDate: { day: "numeric", month: "long", weekday: "long" }, // Saturday, January 16
   year: { year: "numeric" }, // 2027
 };
@@ -22,8 +25,8 @@ const FORMAT_OPTIONS = {
 const formatCache = new Map();
 
 /** Returns functions that format for locale. Each formatName is a key of FORMAT_OPTIONS. */
-export function createDateFormatter({ languageTag }) {
-  /** date is a date or a month. */
+export function createDateFormatter({ languageTag, uses24HourClock }) {
+  /** date is a date, a month or a UTC timestamp. */
   function formatDate(date, formatName) {
     return getDateTimeFormat(languageTag, formatName).format(new Date(date));
   }
@@ -32,7 +35,14 @@ export function createDateFormatter({ languageTag }) {
     return formatDate(addDays(REFERENCE_SUNDAY, weekday), formatName);
   }
 
-  return { formatDate, formatWeekday };
+  /** time is "HH:mm". The phone's 12/24-hour setting overrides the language's convention. */
+  function formatTime(time) {
+    const formatName = { false: "time12Hour", true: "time24Hour" }[uses24HourClock] ?? "time";
+
+    return formatDate(`${REFERENCE_SUNDAY}T${time}:00Z`, formatName);
+  }
+
+  return { formatDate, formatTime, formatWeekday };
 }
 
 function getDateTimeFormat(languageTag, formatName) {

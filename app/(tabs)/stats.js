@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import {
   GoodRatesCard,
   MonthlyChart,
@@ -10,12 +9,13 @@ import {
 import {
   Card,
   CardHeader,
+  LinkRow,
   ListGroup,
-  ListRow,
   Screen,
   SectionLabel,
   TitleBar,
 } from "../../components/ui";
+import { openToday } from "../../hooks/navigation";
 import { useStatsViewModel } from "../../hooks/stats/useStatsViewModel";
 
 export default function StatsRoute() {
@@ -25,10 +25,7 @@ export default function StatsRoute() {
     <Screen isTab>
       <TitleBar subtitle="Progress, not perfection" title="Stats" />
       {isEmpty ? (
-        <StatsEmptyState
-          loggedCount={stats.allTime.loggedCount}
-          onOpenToday={() => router.navigate("/")}
-        />
+        <StatsEmptyState loggedCount={stats.allTime.loggedCount} onOpenToday={openToday} />
       ) : (
         <>
           <GoodRatesCard stats={stats} />
@@ -46,9 +43,7 @@ export default function StatsRoute() {
         </>
       )}
       <ListGroup>
-        {isWeightEnabled ? (
-          <ListRow icon="weight" onPress={() => router.navigate("/weight")} title="Weight" />
-        ) : null}
+        {isWeightEnabled ? <LinkRow href="/weight" icon="weight" title="Weight" /> : null}
       </ListGroup>
     </Screen>
   );

@@ -1,9 +1,10 @@
 import { WeightUnitChoice } from "../../components/onboarding";
+import { ReminderSettings } from "../../components/settings";
 import { Button, Screen, ThemedText, TitleBar, usePopRoute } from "../../components/ui";
 import { useOnboardingViewModel } from "../../hooks/useOnboardingViewModel";
 
 export default function SetupRoute() {
-  const { setWeightUnit, start, weightUnit } = useOnboardingViewModel();
+  const { reminder, setWeightUnit, start, weightUnit } = useOnboardingViewModel();
   const popRoute = usePopRoute();
 
   return (
@@ -12,7 +13,8 @@ export default function SetupRoute() {
       footnote="No account. Lovage never sends your data anywhere."
     >
       <TitleBar onBack={popRoute} title="Make it yours" />
-      <ThemedText color="secondaryText">All optional. You can change it later.</ThemedText>
+      <ThemedText color="secondaryText">Both are optional. You can change them later.</ThemedText>
+      <ReminderSettings reminder={reminder} />
       <WeightUnitChoice onChange={setWeightUnit} unit={weightUnit} />
     </Screen>
   );

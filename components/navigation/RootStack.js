@@ -18,6 +18,10 @@ export default function RootStack({ isOnboardingDone, isWeightEnabled }) {
         <Stack.Screen name="celebration" options={SHEET_OPTIONS} />
         <Stack.Screen name="clear-today" options={SHEET_OPTIONS} />
         <Stack.Screen name="day/[date]" options={SHEET_OPTIONS} />
+        <Stack.Screen name="delete-data" options={MODAL_OPTIONS} />
+        <Stack.Screen name="about" />
+        <Stack.Screen name="privacy" />
+        <Stack.Screen name="support" />
         <Stack.Protected guard={isWeightEnabled}>
           <Stack.Screen name="weight/index" />
           <Stack.Screen name="weight/entry" options={MODAL_OPTIONS} />

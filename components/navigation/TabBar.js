@@ -8,6 +8,7 @@ export const TABS = {
   calendar: { icon: "calendar", label: "Calendar" },
   stats: { icon: "chart", label: "Stats" },
   badges: { icon: "award", label: "Badges" },
+  settings: { icon: "settings", label: "Settings" },
 };
 
 const MAX_LABEL_FONT_SCALE = 1.15;

@@ -1,12 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { WEIGHT_UNITS } from "../../constants/weight";
+import { WEIGHT_UNIT_OPTIONS } from "../../constants/weight";
 import { SPACING } from "../../design";
 import { ListGroup, ListRow, SegmentedControl } from "../ui";
 
-const OPTIONS = [
-  { label: "Skip", value: null },
-  ...WEIGHT_UNITS.map((unit) => ({ label: unit, value: unit })),
-];
+const OPTIONS = [{ label: "Skip", value: null }, ...WEIGHT_UNIT_OPTIONS];
 
 /** unit is null while the weight log is skipped. */
 export default function WeightUnitChoice({ onChange, unit }) {

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from "react-native";
 import IconNote from "./IconNote";
 
 /** Shows and announces message. Renders nothing without one. */
-export default function ErrorMessage({ message }) {
+export default function ErrorMessage({ color = "danger", message }) {
   useEffect(() => {
     if (message) {
       AccessibilityInfo.announceForAccessibility(message);
@@ -11,7 +11,7 @@ export default function ErrorMessage({ message }) {
   }, [message]);
 
   return message ? (
-    <IconNote color="danger" icon="alert">
+    <IconNote color={color} icon="alert">
       {message}
     </IconNote>
   ) : null;

@@ -34,6 +34,7 @@ export default function TextField({ hasError = false, label, onBlur, style, ...i
 const useStyles = createThemedStyles((colors) => ({
   focused: { borderColor: colors.text },
   input: {
+    backgroundColor: colors.surface,
     borderColor: colors.outline,
     borderRadius: RADIUS.input,
     borderWidth: 1,

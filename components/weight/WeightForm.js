@@ -1,5 +1,4 @@
-import { View } from "react-native";
-import { createThemedStyles } from "../../context/theme";
+import { StyleSheet, View } from "react-native";
 import { SPACING, TYPOGRAPHY } from "../../design";
 import { Button, DateTimeRow, ErrorMessage, ListGroup, TextField, ThemedText } from "../ui";
 import { useEntryDateFormat } from "./useEntryDateFormat";
@@ -8,7 +7,6 @@ const MAX_INPUT_LENGTH = 12;
 
 /** form is the result of useWeightForm. */
 export default function WeightForm({ form }) {
-  const styles = useStyles();
   const { date, errors, isNew, remove, setDate, setText, submit, text, today, unit } = form;
   const formatEntryDate = useEntryDateFormat(today);
 
@@ -49,14 +47,13 @@ export default function WeightForm({ form }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   field: { justifyContent: "center" },
   input: {
-    backgroundColor: colors.surface,
     fontFamily: TYPOGRAPHY.display.fontFamily,
     fontSize: 40,
     paddingRight: 64,
     paddingVertical: SPACING.xs,
   },
   unit: { pointerEvents: "none", position: "absolute", right: SPACING.md },
-}));
+});

@@ -50,5 +50,17 @@ export const states = [
     scenario: "yesterday-unlogged",
     steps: [...LOG_GOOD_DAY, pressButton("Move to yesterday"), waitForText("Moved to yesterday")],
   },
+  {
+    name: "reminder-answered",
+    answer: "2027-01-20,challenging",
+    scenario: "yesterday-unlogged",
+    steps: [waitForText("is saved as")],
+  },
+  {
+    name: "reminder-too-old",
+    answer: "2027-01-09,good",
+    scenario: "typical",
+    steps: [waitForText("nothing was saved")],
+  },
   { name: "all-badges", scenario: "all-badges", steps: [scrollToText("Every milestone reached")] },
 ];

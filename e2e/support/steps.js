@@ -16,6 +16,10 @@ export function selectSegment(name) {
   return (page) => page.getByRole("radio", { exact: true, name }).last().click();
 }
 
+export function toggleSwitch(name) {
+  return (page) => page.getByRole("switch", { exact: true, name }).last().click();
+}
+
 export function touchChart(chartName) {
   return (page) => page.getByTestId(`${chartName}-chart-plot`).click();
 }

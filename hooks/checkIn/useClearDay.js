@@ -1,7 +1,7 @@
 import { clearCheckIn, reinsertCheckIn } from "../../actions/checkIns";
 import { useShowToast } from "../../context/toast";
 import { celebrateBadges } from "../navigation";
-import { useSaveAction } from "../useSaveAction";
+import { useSaveAction } from "../useAction";
 
 /** Returns a function that clears the check-in of date and offers Undo. */
 export function useClearDay(date) {
@@ -10,9 +10,9 @@ export function useClearDay(date) {
   const runReinsertCheckIn = useSaveAction(reinsertCheckIn);
 
   async function undoClear(checkIn) {
-    const { isSaved, result } = await runReinsertCheckIn(checkIn);
+    const { isSuccess, result } = await runReinsertCheckIn(checkIn);
 
-    if (isSaved) {
+    if (isSuccess) {
       celebrateBadges(result.newBadgeIds);
     }
   }

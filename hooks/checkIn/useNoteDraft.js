@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { saveNote } from "../../actions/checkIns";
 import { useServices } from "../../context/services";
-import { useSaveAction } from "../useSaveAction";
+import { useSaveAction } from "../useAction";
 
 const DEBOUNCE_MS = 500;
 
@@ -26,9 +26,9 @@ export function useNoteDraft(date, storedNote) {
       return;
     }
 
-    const { isSaved } = await runSaveNote(unsavedDraft);
+    const { isSuccess } = await runSaveNote(unsavedDraft);
 
-    if (isSaved) {
+    if (isSuccess) {
       setDraft((currentDraft) => (currentDraft === unsavedDraft ? null : currentDraft));
     } else if (!unsavedDraftRef.current) {
       unsavedDraftRef.current = unsavedDraft;

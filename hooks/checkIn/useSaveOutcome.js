@@ -4,20 +4,22 @@ import { playHaptic } from "../../actions/haptics";
 import { useServices } from "../../context/services";
 import { describeOutcome } from "../../utils/textFormats";
 import { celebrateBadges } from "../navigation";
-import { useSaveAction } from "../useSaveAction";
+import { useSaveAction } from "../useAction";
 
-/** Returns a function that saves an outcome and gives the feedback for it. */
+/** Returns a function that saves an outcome, gives the feedback and resolves to isSuccess. */
 export function useSaveOutcome() {
   const services = useServices();
   const runSaveCheckIn = useSaveAction(saveCheckIn);
 
   return async function saveOutcome(date, outcome) {
     playHaptic(services, "confirmation");
-    const { isSaved, result } = await runSaveCheckIn({ date, outcome });
+    const { isSuccess, result } = await runSaveCheckIn({ date, outcome });
 
-    if (isSaved) {
+    if (isSuccess) {
       AccessibilityInfo.announceForAccessibility(`Saved as a ${describeOutcome(outcome)}`);
       celebrateBadges(result.newBadgeIds);
     }
+
+    return isSuccess;
   };
 }

@@ -7,7 +7,7 @@ import { selectTodayPrompt } from "../../utils/todayPrompts";
 import { useSaveOutcome } from "../checkIn/useSaveOutcome";
 import { celebrateBadges } from "../navigation";
 import { useAppStore, useToday } from "../useAppStore";
-import { useSaveAction } from "../useSaveAction";
+import { useSaveAction } from "../useAction";
 
 /** Returns { accept, dismiss, name } for the prompt that is due, or null. */
 export function useTodayPrompt({ checkIn, noteDraft }) {
@@ -22,9 +22,9 @@ export function useTodayPrompt({ checkIn, noteDraft }) {
 
   async function moveToYesterday() {
     noteDraft.flush();
-    const { isSaved, result } = await runMoveCheckIn({ date: today });
+    const { isSuccess, result } = await runMoveCheckIn({ date: today });
 
-    if (isSaved) {
+    if (isSuccess) {
       showToast({ message: "Moved to yesterday" });
       celebrateBadges(result.newBadgeIds);
     }

@@ -1,6 +1,6 @@
 import { deleteWeightEntry, saveWeightEntry } from "../../actions/weightEntries";
 import { useShowToast } from "../../context/toast";
-import { useSaveAction } from "../useSaveAction";
+import { useSaveAction } from "../useAction";
 
 /** Returns a function that deletes an entry, offers Undo, and resolves to whether it was deleted. */
 export function useDeleteWeightEntry() {
@@ -9,15 +9,15 @@ export function useDeleteWeightEntry() {
   const runSaveEntry = useSaveAction(saveWeightEntry);
 
   return async function deleteEntry(entry) {
-    const { isSaved } = await runDeleteEntry(entry);
+    const { isSuccess } = await runDeleteEntry(entry);
 
-    if (isSaved) {
+    if (isSuccess) {
       showToast({
         action: { label: "Undo", onPress: () => runSaveEntry(entry) },
         message: "Entry deleted",
       });
     }
 
-    return isSaved;
+    return isSuccess;
   };
 }

@@ -4,7 +4,7 @@ import { useServices } from "../../context/services";
 import { parseWeightInput } from "../../utils/weightInput";
 import { formatWeightNumber } from "../../utils/weightUnits";
 import { useSetting, useToday } from "../useAppStore";
-import { useSaveAction } from "../useSaveAction";
+import { useSaveAction } from "../useAction";
 import { useDeleteWeightEntry } from "./useDeleteWeightEntry";
 
 /** Edits the entry with entryId, or adds one when there is none. Calls onDone after a change. */
@@ -36,9 +36,9 @@ export function useWeightForm({ entryId, onDone }) {
       return;
     }
 
-    const { isSaved } = await runSaveEntry({ ...entry, date, valueKg });
+    const { isSuccess } = await runSaveEntry({ ...entry, date, valueKg });
 
-    if (isSaved) {
+    if (isSuccess) {
       onDone();
     }
   }

@@ -1,7 +1,8 @@
 import { INITIAL_SCHEMA } from "./001-initial-schema";
+import { REMINDER_STATE } from "./002-reminder-state";
 
 /** MIGRATIONS[n] upgrades schema version n to n + 1. Append only: a released entry never changes. */
-export const MIGRATIONS = [INITIAL_SCHEMA];
+export const MIGRATIONS = [INITIAL_SCHEMA, REMINDER_STATE];
 
 export class NewerSchemaError extends Error {
   constructor(schemaVersion) {

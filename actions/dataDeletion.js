@@ -1,0 +1,29 @@
+import { createEmptyUserData, deleteAllRows } from "../storage/userData";
+import { runBestEffort } from "./failures";
+import { writeOnboardingFlag } from "./onboarding";
+import { dismissReminders } from "./reminderSchedule";
+import { commitTransaction } from "./transaction";
+
+/** Returns the app to a fresh install. watchReminders then cancels the scheduled reminder. */
+export async function deleteAllData(services) {
+  const { clock, database, sharing } = services;
+
+  await commitTransaction(services, async (connection) => {
+    await deleteAllRows(connection);
+
+    return { changes: createEmptyUserData(clock.getToday()) };
+  });
+
+  await writeOnboardingFlag(services);
+  await dismissReminders(services, () => true);
+
+  const cleanupTasks = [
+    sharing.deleteSharedFiles,
+    // Rebuilds the file, so that no free page keeps deleted content.
+    () => database.runExclusive((connection) => connection.execAsync("VACUUM")),
+  ];
+
+  for (const task of cleanupTasks) {
+    await runBestEffort(services, "cleanup-failed", task);
+  }
+}

@@ -1,0 +1,26 @@
+import { AppearanceRow, ReminderSettings, WeightSettings } from "../../components/settings";
+import { LinkRow, ListGroup, ListRow, Screen, TitleBar } from "../../components/ui";
+import { useSettingsViewModel } from "../../hooks/settings/useSettingsViewModel";
+
+export default function SettingsRoute() {
+  const { appearance, exportBackup, reminder, weight } = useSettingsViewModel();
+
+  return (
+    <Screen isTab>
+      <TitleBar subtitle="No account, no ads, no tracking" title="Settings" />
+      <ReminderSettings reminder={reminder} title="Reminder" />
+      <WeightSettings weight={weight} />
+      <ListGroup title="App">
+        <AppearanceRow appearance={appearance} />
+      </ListGroup>
+      <ListGroup title="Your data">
+        <ListRow icon="share" onPress={exportBackup} title="Export data" />
+        <LinkRow href="/delete-data" icon="trash" isDestructive title="Delete all data" />
+      </ListGroup>
+      <ListGroup title="Help">
+        <LinkRow href="/support" icon="support" title="Find support" />
+        <LinkRow href="/about" icon="info" title="About" />
+      </ListGroup>
+    </Screen>
+  );
+}
