@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { createFakeReminderScheduler } from "../dev/fakes/fakeReminderScheduler";
+import { createFakeReminderTray } from "../dev/fakes/fakeReminderTray";
 import { createClock } from "../platform/clock";
 import { createEmptyConnection } from "./database";
 import FakeDateTimePicker from "./FakeDateTimePicker";
@@ -17,10 +19,16 @@ const DEFAULT_LOCALE = {
  * Returns the deviceServices of a phone with an empty database, which `connection` exposes.
  * now is an ISO instant with a UTC offset, and locale overrides fields of the en-US locale.
  */
-export function createFakeDevice({ locale, now = DEFAULT_NOW, timeZone = "UTC" } = {}) {
+export function createFakeDevice({
+  locale,
+  notificationPermission,
+  now = DEFAULT_NOW,
+  timeZone = "UTC",
+} = {}) {
   const connection = createEmptyConnection();
 
   return {
+    appearance: { setMode: jest.fn(), setWindowBackground: jest.fn(async () => {}) },
     appLifecycle: createFakeLifecycle(),
     clock: createSettableClock(now, timeZone),
     connection,
@@ -28,9 +36,13 @@ export function createFakeDevice({ locale, now = DEFAULT_NOW, timeZone = "UTC" }
     DateTimePicker: FakeDateTimePicker,
     diagnostics: createFakeDiagnostics(),
     haptics: { play: jest.fn(async () => {}) },
+    links: { openSystemSettings: jest.fn(async () => {}), openUrl: jest.fn(async () => {}) },
     localization: { getLocale: jest.fn(() => ({ ...DEFAULT_LOCALE, ...locale })) },
     onboardingFlag: createFakeOnboardingFlag(),
     openConnection: jest.fn(async () => connection),
+    reminderScheduler: createFakeReminderScheduler(notificationPermission),
+    reminderTray: createFakeReminderTray(),
+    sharing: createFakeSharing(),
     splashScreen: { hide: jest.fn(), preventAutoHide: jest.fn() },
   };
 }
@@ -75,4 +87,19 @@ function createFakeOnboardingFlag() {
       storedValue = isDone;
     }),
   };
+}
+
+/** `files` lists the shared files that are still in the cache. */
+function createFakeSharing() {
+  const sharing = {
+    deleteSharedFiles: jest.fn(async () => {
+      sharing.files = [];
+    }),
+    files: [],
+    shareText: jest.fn(async (file) => {
+      sharing.files.push(file);
+    }),
+  };
+
+  return sharing;
 }

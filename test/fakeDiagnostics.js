@@ -3,6 +3,9 @@ export function createFakeDiagnostics() {
   const events = [];
 
   return {
+    async clear() {
+      events.length = 0;
+    },
     events,
     async flush() {},
     async record(event) {
