@@ -1,23 +1,27 @@
-import { findFirstUnloggedDate } from "../utils/reminderDates";
-import { findByDate } from "../utils/datedRecords";
-import { runBestEffort } from "./failures";
-import { updateSettings } from "./settings";
 import { Mutex } from "async-mutex";
 import { shallow } from "zustand/vanilla/shallow";
+import { writeSettings } from "../storage/settingsTable";
+import { findByDate } from "../utils/datedRecords";
+import { findFirstUnloggedDate } from "../utils/reminderDates";
+import { runBestEffort } from "./failures";
+import { updateSettings } from "./settings";
+import { commitTransaction } from "./transaction";
+
+// Enabling awaits the permission request, so a later call to disable would otherwise commit first.
+const toggleMutex = new Mutex();
 
 /** Turning the reminder on requests permission. Without it, reminderBlocked is set instead. */
-export async function setReminderEnabled(services, isEnabled) {
-  const isBlocked =
-    isEnabled &&
-    !(await runBestEffort(
-      services,
-      "reminder-sync-failed",
-      services.reminderScheduler.requestPermission
-    ));
+export function setReminderEnabled(services, isEnabled) {
+  const { requestPermission } = services.reminderScheduler;
 
-  await updateSettings(services, {
-    reminderBlocked: isBlocked,
-    reminderEnabled: isEnabled && !isBlocked,
+  return toggleMutex.runExclusive(async () => {
+    const isBlocked =
+      isEnabled && !(await runBestEffort(services, "reminder-sync-failed", requestPermission));
+
+    await updateSettings(services, {
+      reminderBlocked: isBlocked,
+      reminderEnabled: isEnabled && !isBlocked,
+    });
   });
 }
 
@@ -81,7 +85,8 @@ function selectScheduleInputs({ checkIns, loadStatus, settings, today }) {
 
 async function syncSchedule(services, lastSchedule) {
   const { reminderScheduler, store } = services;
-  const { isEnabled, startDate, time } = selectScheduleInputs(store.getState());
+  const inputs = selectScheduleInputs(store.getState());
+  const { isEnabled, startDate, time } = inputs;
   const previousId = lastSchedule.id ?? store.getState().settings.notificationId;
 
   if (previousId) {
@@ -92,14 +97,25 @@ async function syncSchedule(services, lastSchedule) {
   lastSchedule.id = notificationId;
 
   if (isEnabled && notificationId === null) {
-    await updateSettings(services, {
+    await saveSyncResult(services, inputs, {
       notificationId,
       reminderBlocked: true,
       reminderEnabled: false,
     });
   } else if (notificationId !== store.getState().settings.notificationId) {
-    await updateSettings(services, { notificationId });
+    await saveSyncResult(services, inputs, { notificationId });
   }
+}
+
+/** Writes nothing when inputs changed during the sync, as after a deletion: another sync follows. */
+function saveSyncResult(services, inputs, changes) {
+  return commitTransaction(services, async (connection, state) => {
+    if (!shallow(inputs, selectScheduleInputs(state))) {
+      return { changes: {} };
+    }
+
+    return { changes: { settings: await writeSettings(connection, state.settings, changes) } };
+  });
 }
 
 /** Resolves to the reminder's id, or to null without permission or after a failure. */
