@@ -1,4 +1,5 @@
 import { launchApp } from "../actions/launch";
+import { watchReminders } from "../actions/reminderSchedule";
 import { createServices } from "../actions/services";
 import { seedUserData } from "./database";
 import { createFakeDevice } from "./fakeDevice";
@@ -29,4 +30,18 @@ export async function launchOnDevice(device) {
 /** Returns launched services. options are those of createSeededDevice. */
 export async function createTestServices(options) {
   return launchOnDevice(await createSeededDevice(options));
+}
+
+/** Like launchOnDevice, with watchReminders running and its first sync finished. */
+export async function launchWithReminders(device) {
+  const services = await launchOnDevice(device);
+  watchReminders(services);
+  await flushPromises();
+
+  return services;
+}
+
+/** Waits for the tasks that an action starts without awaiting, such as a reminder sync. */
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
 }

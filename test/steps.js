@@ -1,5 +1,6 @@
 // User actions on the rendered app. Each one waits until the app is idle, unless it says otherwise.
 
+import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -25,6 +26,31 @@ export async function openTab(name) {
 
 export async function selectOption(name) {
   fireEvent.press(screen.getByRole("radio", { name }));
+  await waitUntilIdle();
+}
+
+export function getSwitch(name) {
+  return screen.getByRole("switch", { name });
+}
+
+export async function setSwitch(name, isOn) {
+  fireEvent(getSwitch(name), "valueChange", isOn);
+  await waitUntilIdle();
+}
+
+/** Opens the native picker of the row with title, and picks value. */
+export async function pickOption(title, value) {
+  const name = new RegExp(`^${title}`);
+
+  // The iOS wheel stays open after a choice.
+  if (!screen.queryByRole("button", { expanded: true, name })) {
+    await pressButton(name);
+  }
+
+  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.prompt === title);
+  act(() => {
+    picker.props.onValueChange(value);
+  });
   await waitUntilIdle();
 }
 

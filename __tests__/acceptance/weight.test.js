@@ -1,16 +1,28 @@
-import { act, screen } from "@testing-library/react-native";
-import { updateSettings } from "../../actions/settings";
+import { screen } from "@testing-library/react-native";
 import { readWeightEntries } from "../../storage/weightEntriesTable";
 import { renderApp } from "../../test/renderApp";
-import { enterText, getButton, openTab, pressButton } from "../../test/steps";
+import {
+  enterText,
+  getButton,
+  openTab,
+  pickOption,
+  pressButton,
+  setSwitch,
+} from "../../test/steps";
 
 test("7: 150 lb is listed as 150 lb, and as 68.0 kg after the unit changes", async () => {
-  const services = await renderApp({ settings: { weightEnabled: true, weightUnit: "lb" } });
+  await renderApp({ initialUrl: "/settings" });
+  await setSwitch("Weight tracking", true);
+  await pickOption("Unit", "lb");
 
   await addWeight("150", "lb");
 
   expect(getButton("Today, 150 lb")).toBeOnTheScreen();
-  await act(() => updateSettings(services, { weightUnit: "kg" }));
+  await pressButton("Back");
+  await openTab("Settings");
+  await pickOption("Unit", "kg");
+  await openTab("Stats");
+  await pressButton("Weight");
   expect(getButton("Today, 68.0 kg")).toBeOnTheScreen();
 });
 

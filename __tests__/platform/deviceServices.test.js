@@ -1,20 +1,26 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notificationAsync, selectionAsync } from "expo-haptics";
+import { openSettings, openURL } from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { openDatabaseAsync } from "expo-sqlite";
-import { AppState } from "react-native";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { Appearance, AppState } from "react-native";
 import { createDeviceServices } from "../../platform/deviceServices";
 import { createFakeDevice } from "../../test/fakeDevice";
 
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-haptics");
+jest.mock("expo-linking", () => ({ openSettings: jest.fn(), openURL: jest.fn() }));
 jest.mock("expo-localization", () => ({
   ...jest.requireActual("expo-localization"),
   getCalendars: jest.fn(),
   getLocales: jest.fn(),
 }));
+jest.mock("expo-notifications", () => require("../../test/expoNotificationsMock"));
 jest.mock("expo-splash-screen");
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock("expo-system-ui", () => ({ setBackgroundColorAsync: jest.fn() }));
 
 const services = createDeviceServices();
 
@@ -22,6 +28,26 @@ test.each(Object.keys(services))("the fake device implements every method of %s"
   const fakeMethodNames = Object.keys(createFakeDevice()[name]);
 
   expect(fakeMethodNames).toEqual(expect.arrayContaining(Object.keys(services[name])));
+});
+
+describe("appearance", () => {
+  test.each([
+    ["system", "unspecified"],
+    ["light", "light"],
+    ["dark", "dark"],
+  ])("sets the mode %s as the color scheme %s", (mode, expectedScheme) => {
+    const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+
+    services.appearance.setMode(mode);
+
+    expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
+  });
+
+  test("sets the window background", async () => {
+    await services.appearance.setWindowBackground("#0F1210");
+
+    expect(setBackgroundColorAsync).toHaveBeenCalledWith("#0F1210");
+  });
 });
 
 describe("appLifecycle", () => {
@@ -55,6 +81,20 @@ describe("haptics", () => {
     await services.haptics.play("selection");
 
     expect(selectionAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("links", () => {
+  test("opens the system settings", async () => {
+    await services.links.openSystemSettings();
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test("opens a URL", async () => {
+    await services.links.openUrl("tel:988");
+
+    expect(openURL).toHaveBeenCalledWith("tel:988");
   });
 });
 

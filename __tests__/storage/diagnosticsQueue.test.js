@@ -33,6 +33,19 @@ test("keeps events after a flush with the default sender", async () => {
   expect(await readEvents()).toEqual([EVENT]);
 });
 
+test("clear discards stored and buffered events", async () => {
+  const queue = createDiagnosticsQueue(database);
+  await queue.record(EVENT);
+  const stopFailing = failStatements(connection, /INSERT/);
+  await queue.record(EVENT);
+  stopFailing();
+
+  await queue.clear();
+  await queue.flush();
+
+  expect(await readEvents()).toEqual([]);
+});
+
 test("removes the events that a sender delivered", async () => {
   const send = jest.fn().mockResolvedValue(true);
   const queue = createDiagnosticsQueue(database, { send });

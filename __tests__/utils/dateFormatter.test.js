@@ -19,3 +19,18 @@ test("formats weekday 0 as Sunday", () => {
 
   expect(formatWeekday(0, "shortWeekday")).toBe("Sun");
 });
+
+test.each([
+  ["20:00", "en-US", false, /^8:00\sPM$/],
+  ["00:05", "en-US", false, /^12:05\sAM$/],
+  ["00:05", "en-US", true, /^00:05$/],
+  ["20:00", "en-US", null, /^8:00\sPM$/],
+  ["20:00", "de-DE", null, /^20:00$/],
+])(
+  "formatTime formats %s in %s with uses24HourClock %p",
+  (time, languageTag, uses24HourClock, expectedPattern) => {
+    expect(createDateFormatter({ languageTag, uses24HourClock }).formatTime(time)).toMatch(
+      expectedPattern
+    );
+  }
+);

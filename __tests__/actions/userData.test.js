@@ -1,0 +1,179 @@
+import { Buffer } from "node:buffer";
+import { clearCheckIn, saveNote } from "../../actions/checkIns";
+import { deleteAllData } from "../../actions/dataDeletion";
+import { shareBackup } from "../../actions/exports";
+import { createDiagnosticsQueue } from "../../storage/diagnosticsQueue";
+import { createCheckIn, createEarnedBadge, createWeightEntry } from "../../test/builders";
+import { failStatements } from "../../test/database";
+import { createSeededDevice, createTestServices, launchOnDevice } from "../../test/services";
+
+const NOTE = 'Ate at my desk, "again" ☕';
+const USER_DATA = {
+  checkIns: [createCheckIn({ date: "2027-01-20", note: NOTE, outcome: "challenging" })],
+  earnedBadges: [createEarnedBadge("streak-3", "2027-01-10")],
+  settings: { maxStreakLength: 3, notificationId: "reminder-1", weightUnit: "lb" },
+  weightEntries: [createWeightEntry({ date: "2027-01-20", valueKg: 68.04 })],
+};
+
+/** Every table needs an entry here and a row in the fixture. null marks a table without user data. */
+const EXPORT_KEYS_BY_TABLE = {
+  check_ins: "checkIns",
+  diagnostic_events: null,
+  earned_badges: "earnedBadges",
+  settings: "settings",
+  weight_entries: "weightEntries",
+};
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices(USER_DATA);
+  await createDiagnosticsQueue(services.database).record({
+    errorName: "Error",
+    occurredAt: "2027-01-21T19:00:00.000Z",
+    type: "save-failed",
+  });
+});
+
+test("every table in the schema is accounted for and has a row in the fixture", async () => {
+  expect(await countRowsByTable()).toEqual(createRowCounts(1));
+});
+
+describe("shareBackup", () => {
+  test("names the file after the local date", async () => {
+    services.clock.setTimeZone("Pacific/Auckland");
+
+    await shareBackup(services);
+
+    expect(services.sharing.files).toMatchObject([{ fileName: "lovage-2027-01-22.json" }]);
+  });
+
+  test("writes format version 1, without the settings of one phone", async () => {
+    expect(await readExport()).toEqual({
+      app: "lovage",
+      checkIns: USER_DATA.checkIns,
+      earnedBadges: USER_DATA.earnedBadges,
+      exportedAt: "2027-01-21T20:00:00.000Z",
+      formatVersion: 1,
+      maxStreakLength: 3,
+      settings: {
+        appearance: "system",
+        diagnosticsEnabled: true,
+        firstLaunchDate: "2027-01-20",
+        onboardingDone: true,
+        reminderEnabled: false,
+        reminderTime: "20:00",
+        weightEnabled: false,
+        weightUnit: "lb",
+        yesterdayPromptDismissedOn: null,
+      },
+      weightEntries: USER_DATA.weightEntries,
+    });
+  });
+
+  test.each(Object.entries(EXPORT_KEYS_BY_TABLE).filter(([, exportKey]) => exportKey !== null))(
+    "exports the table %s as %s",
+    async (_tableName, exportKey) => {
+      expect(await readExport()).toHaveProperty(exportKey);
+    }
+  );
+
+  test("keeps the file until the next launch", async () => {
+    const device = await createSeededDevice();
+    await shareBackup(await launchOnDevice(device));
+    expect(device.sharing.files).toHaveLength(1);
+
+    await launchOnDevice(device);
+
+    expect(device.sharing.files).toEqual([]);
+  });
+});
+
+describe("deleteAllData", () => {
+  test("empties every table", async () => {
+    await deleteAllData(services);
+
+    expect(await countRowsByTable()).toEqual(createRowCounts(0));
+  });
+
+  test("resets the store to that of a fresh install", async () => {
+    const { store } = await createTestServices({ isFreshInstall: true });
+
+    await deleteAllData(services);
+
+    expect(services.store.getState()).toEqual(store.getState());
+  });
+
+  test("clears the onboarding flag, cached exports and the tray", async () => {
+    await shareBackup(services);
+    services.reminderTray.dates = ["2027-01-19"];
+
+    await deleteAllData(services);
+
+    expect(await services.onboardingFlag.read()).toBe(false);
+    expect(services.sharing.files).toEqual([]);
+    expect(services.reminderTray.dates).toEqual([]);
+  });
+
+  test.each(Object.keys(EXPORT_KEYS_BY_TABLE))(
+    "changes nothing when %s cannot be emptied",
+    async (tableName) => {
+      const previousState = services.store.getState();
+      failStatements(services.connection, new RegExp(`DELETE FROM ${tableName}`));
+
+      await expect(deleteAllData(services)).rejects.toThrow("disk is full");
+
+      expect(await countRowsByTable()).toEqual(createRowCounts(1));
+      expect(services.store.getState()).toBe(previousState);
+    }
+  );
+
+  test("succeeds when the database file cannot be rebuilt", async () => {
+    failStatements(services.connection, /VACUUM/);
+
+    await deleteAllData(services);
+
+    expect(services.diagnostics.events).toMatchObject([{ type: "cleanup-failed" }]);
+  });
+});
+
+test.each([
+  ["deleting all data", () => deleteAllData(services)],
+  ["clearing its day", () => clearCheckIn(services, { date: "2027-01-20" })],
+  ["erasing it", () => saveNote(services, { date: "2027-01-20", note: "" })],
+])("a note's text is gone from the database bytes after %s", async (_name, deleteNote) => {
+  // Serializing resets every PRAGMA, so the bytes before the deletion come from a second database.
+  expect(await containsNote(await createTestServices(USER_DATA))).toBe(true);
+
+  await deleteNote();
+
+  expect(await containsNote(services)).toBe(false);
+});
+
+async function containsNote({ connection }) {
+  return Buffer.from(await connection.serializeAsync()).includes(NOTE);
+}
+
+async function readExport() {
+  await shareBackup(services);
+
+  return JSON.parse(services.sharing.files[0].text);
+}
+
+async function countRowsByTable() {
+  const { connection } = services;
+  const tables = await connection.getAllAsync(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'"
+  );
+  const rowCounts = {};
+
+  for (const { name } of tables) {
+    rowCounts[name] = (await connection.getAllAsync(`SELECT * FROM ${name}`)).length;
+  }
+
+  return rowCounts;
+}
+
+function createRowCounts(rowCount) {
+  return Object.fromEntries(Object.keys(EXPORT_KEYS_BY_TABLE).map((name) => [name, rowCount]));
+}
