@@ -3,6 +3,8 @@ const expoConfig = require("eslint-config-expo/flat");
 const jestPlugin = require("eslint-plugin-jest");
 const globals = require("globals");
 
+const { TOOLING_DIRECTORIES } = require("./scripts/directories");
+
 /** Maps each directory that ships to the other directories that it may import. */
 const ALLOWED_IMPORTS = {
   app: ["components", "hooks", "context", "utils", "constants", "design"],
@@ -19,7 +21,6 @@ const ALLOWED_IMPORTS = {
 };
 
 const SOURCE_DIRECTORIES = Object.keys(ALLOWED_IMPORTS);
-const TOOLING_DIRECTORIES = ["__tests__", "bench", "dev", "e2e", "scripts", "test"];
 
 const IMPORT_ZONES = [
   ...Object.entries(ALLOWED_IMPORTS).map(([target, allowedDirectories]) => ({
@@ -122,7 +123,7 @@ module.exports = defineConfig([
   },
   {
     name: "lovage/node",
-    files: ["**/*.config.js", "{__tests__,bench,e2e,scripts,test}/**/*.js"],
+    files: ["**/*.config.js", "{__tests__,bench,e2e,plugins,scripts,test}/**/*.js"],
     languageOptions: { globals: globals.node },
   },
   {

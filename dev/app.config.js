@@ -5,6 +5,7 @@ const { experiments, name, orientation, scheme, slug, userInterfaceStyle, versio
 // Icons and config plugins are left out: only a native build, made from app.json, applies them.
 module.exports = {
   experiments,
+  extra: { router: { sitemap: false } },
   name,
   orientation,
   platforms: [...expo.platforms, "web"],

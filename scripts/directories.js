@@ -10,4 +10,6 @@ module.exports = {
     ROOT_DIRECTORY,
     process.env.SCREENSHOT_DIRECTORY || "screenshots"
   ),
+  // Top-level directories whose code never ships.
+  TOOLING_DIRECTORIES: ["__tests__", "bench", "dev", "e2e", "plugins", "scripts", "test"],
 };
