@@ -1,4 +1,5 @@
 import "@shopify/react-native-skia/jestSetup";
+import { UIManager } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 // expo-router/testing-library installs Reanimated's mock, whose makeMutable() lacks get().
@@ -20,6 +21,14 @@ jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNode
 jest.mock("react-native-gesture-handler/src/ghQueueMicrotask", () => ({
   ghQueueMicrotask: (callback) => setImmediate(callback),
 }));
+
+// The Android picker's focus() reads its view manager's config, which the preset does not define.
+const getPresetViewManagerConfig = UIManager.getViewManagerConfig.getMockImplementation();
+UIManager.getViewManagerConfig.mockImplementation((name) =>
+  name.startsWith("RNCAndroid")
+    ? { Commands: { focus: "focus" } }
+    : getPresetViewManagerConfig(name)
+);
 
 // React captures a stack trace for every element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;

@@ -1,7 +1,8 @@
 // User actions on the rendered app. Each one waits until the app is idle, unless it says otherwise.
 
 import { Picker } from "@react-native-picker/picker";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Switch } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { advanceTime, CHART_PLOT_WIDTH, waitUntilIdle } from "./rendering";
@@ -29,8 +30,15 @@ export async function selectOption(name) {
   await waitUntilIdle();
 }
 
-export function getSwitch(name) {
-  return screen.getByRole("switch", { name });
+// Testing Library's role queries and toBeChecked do not recognize Android's host switch.
+function getSwitch(name) {
+  return screen
+    .UNSAFE_getAllByType(Switch)
+    .find((control) => within(control).queryByLabelText(name));
+}
+
+export function isSwitchOn(name) {
+  return getSwitch(name).props.value;
 }
 
 export async function setSwitch(name, isOn) {

@@ -8,7 +8,7 @@ import { waitUntilIdle } from "../../test/rendering";
 import {
   enterText,
   getButton,
-  getSwitch,
+  isSwitchOn,
   openTab,
   pickOption,
   pressButton,
@@ -27,7 +27,7 @@ test("9: with permission denied, the switch returns to off and the hint appears"
   await openTab("Settings");
   await setSwitch("Daily reminder", true);
 
-  expect(getSwitch("Daily reminder")).not.toBeChecked();
+  expect(isSwitchOn("Daily reminder")).toBe(false);
   expect(getButton("Open settings")).toBeOnTheScreen();
 });
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createCheckIns } from "../../test/builders";
 import { renderApp } from "../../test/renderApp";
-import { changeAppState, getSwitch, pickDateTime, pressButton, setSwitch } from "../../test/steps";
+import { changeAppState, isSwitchOn, pickDateTime, pressButton, setSwitch } from "../../test/steps";
 
 const OPTIONS = {
   initialUrl: "/settings",
@@ -39,12 +39,12 @@ test("the next reminder is tomorrow when today is logged", async () => {
 
 test("a revoked permission turns the switch off, with a hint that opens system settings", async () => {
   const services = await renderApp(OPTIONS);
-  expect(getSwitch("Daily reminder")).toBeChecked();
+  expect(isSwitchOn("Daily reminder")).toBe(true);
 
   services.reminderScheduler.permission = "denied";
   await changeAppState(services, "active");
   await pressButton("Open settings");
 
-  expect(getSwitch("Daily reminder")).not.toBeChecked();
+  expect(isSwitchOn("Daily reminder")).toBe(false);
   expect(services.links.openSystemSettings).toHaveBeenCalledTimes(1);
 });

@@ -10,7 +10,7 @@ import { renderApp } from "../../test/renderApp";
 import {
   enterText,
   getButton,
-  getSwitch,
+  isSwitchOn,
   openTab,
   pickOption,
   pressButton,
@@ -41,7 +41,7 @@ test("a switch whose save fails reverts and shows the toast", async () => {
 
   await setSwitch("Weight tracking", true);
 
-  expect(getSwitch("Weight tracking")).not.toBeChecked();
+  expect(isSwitchOn("Weight tracking")).toBe(false);
   expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
 });
 
@@ -146,7 +146,7 @@ describe("About", () => {
 
     await setSwitch("Diagnostics", false);
 
-    expect(getSwitch("Diagnostics")).not.toBeChecked();
+    expect(isSwitchOn("Diagnostics")).toBe(false);
     expect(diagnostics.events).toEqual([]);
   });
 });
