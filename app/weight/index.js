@@ -17,13 +17,22 @@ const RANGE_OPTIONS = [
 ];
 
 export default function WeightRoute() {
-  const { dayCount, deleteEntry, entries, hasEntries, points, setDayCount, today, unit } =
-    useWeightViewModel();
+  const {
+    dayCount,
+    deleteEntry,
+    entries,
+    entriesNewestFirst,
+    hasEntries,
+    points,
+    setDayCount,
+    today,
+    unit,
+  } = useWeightViewModel();
   const popRoute = usePopRoute();
 
   return (
     <ListScreen
-      data={entries}
+      data={entriesNewestFirst}
       renderItem={({ index, item }) => (
         <WeightEntryRow
           entry={item}

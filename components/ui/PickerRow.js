@@ -23,7 +23,7 @@ export default function PickerRow({ icon, onChange, options, subtitle, title, va
   };
   const picker = (
     <Picker
-      aria-label={title}
+      accessibilityLabel={title}
       itemStyle={styles.wheelItem}
       onValueChange={(nextValue) => requestChange(nextValue)}
       prompt={title}

@@ -12,8 +12,8 @@ export default function SwitchRow({ isOn, onChange, title, ...rowProps }) {
       {...rowProps}
       accessory={
         <Switch
+          accessibilityLabel={title}
           activeThumbColor={colors.switchThumb}
-          aria-label={title}
           ios_backgroundColor={colors.outline}
           onValueChange={requestChange}
           style={styles.control}

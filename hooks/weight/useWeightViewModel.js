@@ -16,7 +16,8 @@ export function useWeightViewModel() {
   return {
     dayCount,
     deleteEntry,
-    entries: [...entries].reverse(),
+    entries,
+    entriesNewestFirst: [...entries].reverse(),
     hasEntries: weightEntries.length > 0,
     points,
     setDayCount,
