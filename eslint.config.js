@@ -100,6 +100,7 @@ module.exports = defineConfig([
       curly: "error",
       eqeqeq: ["error", "always"],
       "import/no-restricted-paths": ["error", { basePath: __dirname, zones: IMPORT_ZONES }],
+      "import/order": ["error", { alphabetize: { caseInsensitive: true, order: "asc" } }],
       "prefer-const": "error",
       "react/jsx-sort-props": "error",
     },

@@ -13,7 +13,12 @@ import { commitTransaction } from "./transaction";
 export function saveCheckIn(services, { date, outcome }) {
   return commitCheckInEdit(services, ({ checkIns, timestamp, today }) => {
     assertInEditWindow(date, today);
-    const checkIn = findByDate(checkIns, date) ?? { createdAt: timestamp, date, note: null };
+    const checkIn = findByDate(checkIns, date) ?? {
+      createdAt: timestamp,
+      date,
+      note: null,
+      tagIds: [],
+    };
 
     return { savedCheckIn: { ...checkIn, outcome, updatedAt: timestamp } };
   });
@@ -32,6 +37,23 @@ export function saveNote(services, { date, note }) {
     }
 
     return { savedCheckIn: { ...checkIn, note: normalizeNote(note), updatedAt: timestamp } };
+  });
+}
+
+/** Adds the tag to the check-in of date, or removes it, unless that check-in has been cleared. */
+export function setTagSelected(services, { date, isSelected, tagId }) {
+  return commitCheckInEdit(services, ({ checkIns, timestamp, today }) => {
+    assertInEditWindow(date, today);
+    const checkIn = findByDate(checkIns, date);
+
+    if (!checkIn) {
+      return {};
+    }
+
+    const otherIds = checkIn.tagIds.filter((id) => id !== tagId);
+    const tagIds = isSelected ? [...otherIds, tagId] : otherIds;
+
+    return { savedCheckIn: { ...checkIn, tagIds, updatedAt: timestamp } };
   });
 }
 

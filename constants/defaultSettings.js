@@ -6,6 +6,8 @@ export const PORTABLE_SETTINGS = {
   onboardingDone: false,
   reminderEnabled: false,
   reminderTime: "20:00",
+  showStreaks: true,
+  weekPromptDismissedOn: null,
   weightEnabled: false,
   weightUnit: "kg",
   yesterdayPromptDismissedOn: null,

@@ -3,6 +3,8 @@ export const EDIT_WINDOW_DAYS = 7;
 
 export const MAX_NOTE_LENGTH = 280;
 
+export const MAX_TAG_NAME_LENGTH = 30;
+
 export const MIN_CHECK_INS_FOR_STATS = 3;
 
 export const MAX_DIAGNOSTIC_EVENTS = 500;

@@ -1,7 +1,8 @@
 import { createContext, use, useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
-const MESSAGE_DURATION_MS = 4000;
+const BASE_DURATION_MS = 3000;
+const DURATION_PER_CHARACTER_MS = 60;
 const ACTION_DURATION_MS = 10000;
 
 const ActiveToastContext = createContext(null);
@@ -16,7 +17,9 @@ export function ToastProvider({ children }) {
     }
 
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const durationMs = toast.action
+      ? ACTION_DURATION_MS
+      : BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS;
     const timeoutId = setTimeout(() => setToast(null), durationMs);
 
     return () => clearTimeout(timeoutId);

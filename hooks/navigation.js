@@ -18,9 +18,7 @@ export function openBadge(badgeId) {
   router.navigate(`/badge/${badgeId}`);
 }
 
-/** Opens the celebration sheet, unless badgeIds is empty. */
-export function celebrateBadges(badgeIds) {
-  if (badgeIds.length > 0) {
-    router.push({ params: { badgeIds: badgeIds.join(",") }, pathname: "/celebration" });
-  }
+/** Opens the tag form. params is { tagId } to edit a tag, or { date } to add one to that date. */
+export function openTagForm(params) {
+  router.navigate({ params, pathname: "/tags/edit" });
 }

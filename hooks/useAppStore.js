@@ -14,6 +14,10 @@ export function useCheckIns() {
   return useAppStore((state) => state.checkIns);
 }
 
+export function useTags() {
+  return useAppStore((state) => state.tags);
+}
+
 export function useToday() {
   return useAppStore((state) => state.today);
 }

@@ -12,6 +12,7 @@ import { onboardingFlag } from "./onboardingFlag";
 import { sharing } from "./sharing";
 import { splashScreen } from "./splashScreen";
 import { openConnection } from "./sqlite";
+import { wakeLock } from "./wakeLock";
 
 /** Returns the phone's implementation of every service that an entry point hands in. */
 export function createDeviceServices() {
@@ -32,5 +33,6 @@ export function createDeviceServices() {
     reminderTray: createReminderTray(clock),
     sharing,
     splashScreen,
+    wakeLock,
   };
 }

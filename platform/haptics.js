@@ -1,8 +1,15 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from "expo-haptics";
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  NotificationFeedbackType,
+  notificationAsync,
+  selectionAsync,
+} from "expo-haptics";
 
 const EFFECTS = {
   confirmation: () => notificationAsync(NotificationFeedbackType.Success),
   selection: () => selectionAsync(),
+  soft: () => impactAsync(ImpactFeedbackStyle.Soft),
 };
 
 export const haptics = {

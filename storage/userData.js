@@ -1,7 +1,9 @@
 import { DEFAULT_SETTINGS } from "../constants/defaultSettings";
+import { includeBuiltInTags } from "../utils/tags";
 import { readCheckIns } from "./checkInsTable";
 import { readEarnedBadges } from "./earnedBadgesTable";
 import { readSettings } from "./settingsTable";
+import { readTags } from "./tagsTable";
 import { readWeightEntries } from "./weightEntriesTable";
 
 /** Returns the user data of an installation whose first launch is today. */
@@ -10,6 +12,7 @@ export function createEmptyUserData(today) {
     checkIns: [],
     earnedBadges: [],
     settings: { ...DEFAULT_SETTINGS, firstLaunchDate: today },
+    tags: includeBuiltInTags([]),
     weightEntries: [],
   };
 }
@@ -30,6 +33,7 @@ export async function readUserData(connection, today) {
     checkIns: await readCheckIns(connection),
     earnedBadges: await readEarnedBadges(connection),
     settings: (await readSettings(connection)) ?? createEmptyUserData(today).settings,
+    tags: await readTags(connection),
     weightEntries: await readWeightEntries(connection),
   };
 }

@@ -53,6 +53,10 @@ export function findNextBadge(badgeStatuses) {
   return candidates.find((badge) => countRemainingDays(badge) === minRemainingDays) ?? null;
 }
 
+export function isStreakBadge(badgeId) {
+  return BADGE_DEFINITIONS.some(({ id, kind }) => id === badgeId && kind === "streak");
+}
+
 function countRemainingDays({ progress, threshold }) {
   return threshold - progress;
 }

@@ -16,6 +16,16 @@ export function groupItems(items, getKey) {
   return groups;
 }
 
+/** Returns a Map from each item[keyName] to its item. Of items with equal keys, the last stays. */
+export function indexItems(items, keyName) {
+  return new Map(items.map((item) => [item[keyName], item]));
+}
+
+/** Returns items with each of newItems replacing the item with its keyName, or else appended. */
+export function upsertItems(items, newItems, keyName) {
+  return [...indexItems([...items, ...newItems], keyName).values()];
+}
+
 /** Splits items into arrays of chunkSize; the last one may be shorter. */
 export function splitIntoChunks(items, chunkSize) {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>

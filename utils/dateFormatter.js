@@ -17,6 +17,7 @@ const FORMAT_OPTIONS = {
   time: { hour: "numeric", minute: "2-digit" }, // 8:00 PM
   time12Hour: { hour: "numeric", hourCycle: "h12", minute: "2-digit" }, // 8:00 PM
   time24Hour: { hour: "2-digit", hourCycle: "h23", minute: "2-digit" }, // 20:00
+  weekday: { weekday: "long" }, // Saturday
   weekdayAndDate: { day: "numeric", month: "long", weekday: "long" }, // Saturday, January 16
   year: { year: "numeric" }, // 2027
 };
@@ -31,6 +32,14 @@ export function createDateFormatter({ languageTag, uses24HourClock }) {
     return getDateTimeFormat(languageTag, formatName).format(new Date(date));
   }
 
+  function formatDateRange({ endDate, startDate }, formatName) {
+    const startLabel = formatDate(startDate, formatName);
+
+    return startDate === endDate
+      ? startLabel
+      : `${startLabel} to ${formatDate(endDate, formatName)}`;
+  }
+
   function formatWeekday(weekday, formatName) {
     return formatDate(addDays(REFERENCE_SUNDAY, weekday), formatName);
   }
@@ -42,7 +51,7 @@ export function createDateFormatter({ languageTag, uses24HourClock }) {
     return formatDate(`${REFERENCE_SUNDAY}T${time}:00Z`, formatName);
   }
 
-  return { formatDate, formatTime, formatWeekday };
+  return { formatDate, formatDateRange, formatTime, formatWeekday };
 }
 
 function getDateTimeFormat(languageTag, formatName) {

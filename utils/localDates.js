@@ -54,6 +54,10 @@ export function getIndexInWeek(date, firstWeekday) {
   return (getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 
+export function getFirstDateOfWeek(date, firstWeekday) {
+  return addDays(date, -getIndexInWeek(date, firstWeekday));
+}
+
 /** Returns the seven weekday numbers in display order. */
 export function listWeekdays(firstWeekday) {
   return Array.from(

@@ -1,10 +1,14 @@
 import { CHALLENGING, GOOD } from "../constants/outcomes";
 import { countDaysBetween } from "./localDates";
 
+export function filterByOutcome(checkIns, outcome) {
+  return checkIns.filter((checkIn) => checkIn.outcome === outcome);
+}
+
 /** Counts checkIns by outcome. goodRate is goodCount / loggedCount, or null without check-ins. */
 export function countOutcomes(checkIns) {
   const loggedCount = checkIns.length;
-  const goodCount = checkIns.filter(({ outcome }) => outcome === GOOD).length;
+  const goodCount = filterByOutcome(checkIns, GOOD).length;
 
   return {
     challengingCount: loggedCount - goodCount,

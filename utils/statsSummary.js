@@ -1,7 +1,7 @@
+import { getHistoryStartDate } from "./calendarGrid";
+import { groupItems } from "./collections";
 import { sliceLastDays, sliceMonth, sliceUntil } from "./datedRecords";
 import { getMonth, getWeekday, listMonths, listWeekdays } from "./localDates";
-import { groupItems } from "./collections";
-import { getHistoryStartDate } from "./calendarGrid";
 import { countOutcomes } from "./outcomeCounts";
 import { calculateBestStreak, calculateCurrentStreak } from "./streaks";
 

@@ -1,11 +1,17 @@
 import { LATE_NIGHT_END_TIME } from "../constants/limits";
-import { findByDate } from "./datedRecords";
-import { addDays } from "./localDates";
+import { findByDate, sliceLastDays } from "./datedRecords";
+import { addDays, DAYS_PER_WEEK, countDaysBetween, getFirstDateOfWeek } from "./localDates";
+import { sliceWeek } from "./weekSummary";
+
+const MIN_INACTIVE_DAYS = 3;
+const WEEK_PROMPT_DAYS = 3;
 
 /** In priority order. */
 const PROMPT_RULES = [
   { name: "moveToYesterday", isDue: isMoveToYesterdayDue },
+  { name: "inactivity", isDue: isInactivityPromptDue },
   { name: "yesterday", isDue: isYesterdayPromptDue },
+  { name: "week", isDue: isWeekPromptDue },
 ];
 
 /**
@@ -26,6 +32,22 @@ function isMoveToYesterdayDue(state) {
 
 function isYesterdayPromptDue(state) {
   return state.settings.firstLaunchDate < state.today && isYesterdayUnanswered(state);
+}
+
+function isInactivityPromptDue({ checkIns, today }) {
+  const hasHistory = checkIns.length > 0 && checkIns[0].date < today;
+
+  return hasHistory && sliceLastDays(checkIns, today, MIN_INACTIVE_DAYS + 1).length === 0;
+}
+
+function isWeekPromptDue({ checkIns, locale, settings, today }) {
+  const startDate = getFirstDateOfWeek(today, locale.firstWeekday);
+
+  return (
+    countDaysBetween(startDate, today) < WEEK_PROMPT_DAYS &&
+    (settings.weekPromptDismissedOn === null || settings.weekPromptDismissedOn < startDate) &&
+    sliceWeek(checkIns, addDays(startDate, -DAYS_PER_WEEK)).length > 0
+  );
 }
 
 function isYesterdayUnanswered({ checkIns, settings, today }) {

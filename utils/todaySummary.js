@@ -1,11 +1,12 @@
-import { listDays } from "./calendarGrid";
+import { listDaysWithStreaks } from "./calendarGrid";
 import { sliceByDate } from "./datedRecords";
 import { getEditWindowStart } from "./editWindow";
+import { getFirstDateOfWeek } from "./localDates";
 import { countOutcomes } from "./outcomeCounts";
-import { calculateBestStreak, calculateCurrentStreak, calculateStreakEndingOn } from "./streaks";
+import { calculateBestStreak, calculateCurrentStreak } from "./streaks";
 
 /** Returns the figures of the Today tab's summary card. recentDays spans the edit window. */
-export function summarizeToday({ checkIns, maxStreakLength, today }) {
+export function summarizeToday({ checkIns, firstWeekday, maxStreakLength, today }) {
   const startDate = getEditWindowStart(today);
 
   return {
@@ -13,9 +14,7 @@ export function summarizeToday({ checkIns, maxStreakLength, today }) {
     currentStreak: calculateCurrentStreak(checkIns, today),
     hasCheckIns: checkIns.length > 0,
     recentCounts: countOutcomes(sliceByDate(checkIns, startDate, today)),
-    recentDays: listDays({ checkIns, endDate: today, startDate, today }).map((day) => ({
-      ...day,
-      streakLength: calculateStreakEndingOn(checkIns, day.date),
-    })),
+    recentDays: listDaysWithStreaks({ checkIns, endDate: today, startDate, today }),
+    weekLoggedCount: sliceByDate(checkIns, getFirstDateOfWeek(today, firstWeekday), today).length,
   };
 }

@@ -1,6 +1,6 @@
+import { sliceFrom } from "./datedRecords";
 import { addDays, toEpochDay } from "./localDates";
 import { compareStrings } from "./ordering";
-import { sliceFrom } from "./datedRecords";
 import { convertFromKg } from "./weightUnits";
 
 const TREND_TIME_CONSTANT_DAYS = 7;

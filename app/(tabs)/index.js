@@ -1,7 +1,14 @@
 import { router } from "expo-router";
-import { NoteField, OutcomeButtons } from "../../components/checkIn";
-import { NextBadgeCard, OutcomeMessage, SummaryCard, TodayPrompt } from "../../components/today";
-import { Card, Screen, TitleBar } from "../../components/ui";
+import { OutcomeButtons } from "../../components/checkIn";
+import {
+  BreatheButton,
+  NextBadgeCard,
+  OutcomeMessage,
+  ReflectionCard,
+  SummaryCard,
+  TodayPrompt,
+} from "../../components/today";
+import { Screen, TitleBar } from "../../components/ui";
 import { CHALLENGING, GOOD } from "../../constants/outcomes";
 import { useDateFormatter } from "../../context/locale";
 import { openBadge, openDay } from "../../hooks/navigation";
@@ -11,17 +18,18 @@ const TITLES = { [CHALLENGING]: "Today is noted", [GOOD]: "Today was good" };
 const CLEAR_TODAY_ACTION = { label: "Clear today", onPress: () => router.navigate("/clear-today") };
 
 export default function TodayRoute() {
-  const { editor, nextBadge, prompt, summary, today } = useTodayViewModel();
+  const { editor, nextBadge, prompt, showsStreaks, summary, today } = useTodayViewModel();
   const { formatDate } = useDateFormatter();
-  const { noteDraft, outcome, selectOutcome } = editor;
+  const { outcome, selectOutcome } = editor;
 
   return (
     <Screen hasTextInput isTab>
       <TitleBar
+        action={<BreatheButton onPress={() => router.navigate("/breathe")} />}
         subtitle={formatDate(today, "weekdayAndDate")}
         title={TITLES[outcome] ?? "How was today?"}
       />
-      <SummaryCard onOpenDay={openDay} summary={summary} />
+      <SummaryCard onOpenDay={openDay} showsStreaks={showsStreaks} summary={summary} />
       <OutcomeButtons
         isTall
         longPressAction={CLEAR_TODAY_ACTION}
@@ -30,14 +38,7 @@ export default function TodayRoute() {
       />
       {outcome || !prompt ? <OutcomeMessage outcome={outcome} /> : null}
       {prompt ? <TodayPrompt prompt={prompt} /> : null}
-      {outcome === CHALLENGING || (outcome && noteDraft.text) ? (
-        <Card>
-          <NoteField
-            draft={noteDraft}
-            label={outcome === CHALLENGING ? "What made today hard?" : "What helped today?"}
-          />
-        </Card>
-      ) : null}
+      {outcome ? <ReflectionCard editor={editor} key={today} /> : null}
       <NextBadgeCard badge={nextBadge} onOpenBadge={openBadge} />
     </Screen>
   );

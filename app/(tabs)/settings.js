@@ -1,14 +1,24 @@
 import { AppearanceRow, ReminderSettings, WeightSettings } from "../../components/settings";
-import { LinkRow, ListGroup, ListRow, Screen, TitleBar } from "../../components/ui";
+import { LinkRow, ListGroup, ListRow, Screen, SwitchRow, TitleBar } from "../../components/ui";
 import { useSettingsViewModel } from "../../hooks/settings/useSettingsViewModel";
 
 export default function SettingsRoute() {
-  const { appearance, exportBackup, reminder, weight } = useSettingsViewModel();
+  const { appearance, exportBackup, reminder, streaks, weight } = useSettingsViewModel();
 
   return (
     <Screen isTab>
       <TitleBar subtitle="No account, no ads, no tracking" title="Settings" />
       <ReminderSettings reminder={reminder} title="Reminder" />
+      <ListGroup title="Check-ins">
+        <LinkRow href="/tags" icon="tags" title="Tags" />
+        <SwitchRow
+          icon="sprout"
+          isOn={streaks.areShown}
+          onChange={streaks.setShown}
+          subtitle={streaks.areShown ? null : "Still counted, just out of sight"}
+          title="Show streaks"
+        />
+      </ListGroup>
       <WeightSettings weight={weight} />
       <ListGroup title="App">
         <AppearanceRow appearance={appearance} />

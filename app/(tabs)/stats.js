@@ -1,48 +1,43 @@
 import {
   GoodRatesCard,
-  MonthlyChart,
+  PatternsSection,
   StatsEmptyState,
   StreaksCard,
   TotalsCard,
-  WeekdayChart,
 } from "../../components/stats";
-import {
-  Card,
-  CardHeader,
-  LinkRow,
-  ListGroup,
-  Screen,
-  SectionLabel,
-  TitleBar,
-} from "../../components/ui";
+import { LinkRow, ListGroup, Screen, TitleBar } from "../../components/ui";
+import { useDateFormatter } from "../../context/locale";
 import { openToday } from "../../hooks/navigation";
 import { useStatsViewModel } from "../../hooks/stats/useStatsViewModel";
 
 export default function StatsRoute() {
-  const { isEmpty, isWeightEnabled, stats } = useStatsViewModel();
+  const { isEmpty, isWeightEnabled, patterns, showsStreaks, stats, weekRange } =
+    useStatsViewModel();
+  const { formatDateRange } = useDateFormatter();
+  const { loggedCount } = stats.allTime;
 
   return (
     <Screen isTab>
       <TitleBar subtitle="Progress, not perfection" title="Stats" />
       {isEmpty ? (
-        <StatsEmptyState loggedCount={stats.allTime.loggedCount} onOpenToday={openToday} />
+        <StatsEmptyState loggedCount={loggedCount} onOpenToday={openToday} />
       ) : (
         <>
           <GoodRatesCard stats={stats} />
           <TotalsCard counts={stats.allTime} />
-          <StreaksCard stats={stats} />
-          <SectionLabel>Patterns</SectionLabel>
-          <Card>
-            <CardHeader title="By weekday" />
-            <WeekdayChart weekdays={stats.weekdays} />
-          </Card>
-          <Card>
-            <CardHeader title="By month" />
-            <MonthlyChart months={stats.months} />
-          </Card>
+          {showsStreaks ? <StreaksCard stats={stats} /> : null}
+          <PatternsSection patterns={patterns} stats={stats} />
         </>
       )}
       <ListGroup>
+        {loggedCount > 0 ? (
+          <LinkRow
+            href="/week"
+            icon="week"
+            subtitle={formatDateRange(weekRange, "shortMonthAndDay")}
+            title="Your week"
+          />
+        ) : null}
         {isWeightEnabled ? <LinkRow href="/weight" icon="weight" title="Weight" /> : null}
       </ListGroup>
     </Screen>

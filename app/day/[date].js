@@ -4,7 +4,7 @@ import { Sheet } from "../../components/ui";
 import { useDayDetailViewModel } from "../../hooks/checkIn/useDayDetailViewModel";
 
 export default function DayDetailRoute() {
-  const { date, editor, isEditable, isViewable } = useDayDetailViewModel();
+  const { date, editor, isEditable, isViewable, tags } = useDayDetailViewModel();
 
   if (!isViewable) {
     return <RedirectToToday />;
@@ -15,7 +15,7 @@ export default function DayDetailRoute() {
       {isEditable ? (
         <EditableDay date={date} editor={editor} />
       ) : (
-        <ReadOnlyDay checkIn={editor.checkIn} date={date} />
+        <ReadOnlyDay checkIn={editor.checkIn} date={date} tags={tags} />
       )}
     </Sheet>
   );

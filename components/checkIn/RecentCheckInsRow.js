@@ -7,9 +7,10 @@ import { layoutStyles, selectStyles, SpringIn, ThemedText, useLayoutMode } from 
 import DayButton from "./DayButton";
 
 const GROUND_HEIGHT = 4;
+const UNIFORM_SPROUT_LEVEL = 3;
 
-/** Seven days as plants. Each of days is { date, isFuture, isToday, outcome, streakLength }. */
-export default function RecentCheckInsRow({ days, onOpenDay }) {
+/** Seven days, from listDaysWithStreaks, as plants. Without showsStreaks, sprouts are equally tall. */
+export default function RecentCheckInsRow({ days, onOpenDay, showsStreaks }) {
   const styles = useStyles();
 
   return (
@@ -17,7 +18,10 @@ export default function RecentCheckInsRow({ days, onOpenDay }) {
       <View style={styles.ground} />
       {days.map((day) => (
         <DayButton day={day} key={day.date} onOpenDay={onOpenDay} style={layoutStyles.fill}>
-          <DayColumn {...day} />
+          <DayColumn
+            {...day}
+            streakLength={showsStreaks ? day.streakLength : UNIFORM_SPROUT_LEVEL}
+          />
         </DayButton>
       ))}
     </View>

@@ -1,3 +1,5 @@
+export { default as CheckInCard } from "./CheckInCard";
+export { default as CheckInDetails } from "./CheckInDetails";
 export { default as DayButton } from "./DayButton";
 export { default as NoteField } from "./NoteField";
 export { default as OutcomeButtons } from "./OutcomeButtons";

@@ -2,6 +2,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { CHALLENGING } from "../../constants/outcomes";
 import { useDateFormatter } from "../../context/locale";
 import { NoteField, OutcomeButtons } from "../checkIn";
+import { TagPicker } from "../tags";
 import { Button, ModalHeader, useCloseSheet } from "../ui";
 
 /** editor is the result of useDayEditor. */
@@ -9,7 +10,7 @@ export default function EditableDay({ date, editor }) {
   const closeSheet = useCloseSheet();
   const { formatDate } = useDateFormatter();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const { clearDay, noteDraft, outcome, selectOutcome } = editor;
+  const { clearDay, noteDraft, outcome, selectOutcome, tagPicker } = editor;
 
   function handleClear() {
     clearDay();
@@ -33,6 +34,7 @@ export default function EditableDay({ date, editor }) {
             draft={noteDraft}
             label={outcome === CHALLENGING ? "What made this day hard?" : "What helped this day?"}
           />
+          <TagPicker {...tagPicker} />
           <Button label="Clear" onPress={handleClear} variant="plain" />
         </>
       ) : null}

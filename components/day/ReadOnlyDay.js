@@ -3,11 +3,11 @@ import { OUTCOME_LABELS } from "../../constants/outcomes";
 import { useDateFormatter } from "../../context/locale";
 import { useColors } from "../../context/theme";
 import { OUTCOME_COLORS } from "../../design";
-import { OutcomeMarker } from "../checkIn";
+import { CheckInDetails, OutcomeMarker } from "../checkIn";
 import { Card, IconNote, layoutStyles, ModalHeader, ThemedText, useCloseSheet } from "../ui";
 
 /** checkIn is null for an unlogged date. */
-export default function ReadOnlyDay({ checkIn, date }) {
+export default function ReadOnlyDay({ checkIn, date, tags }) {
   const colors = useColors();
   const closeSheet = useCloseSheet();
   const { formatDate } = useDateFormatter();
@@ -28,7 +28,7 @@ export default function ReadOnlyDay({ checkIn, date }) {
             {OUTCOME_LABELS[outcome] ?? "Not logged"}
           </ThemedText>
         </View>
-        {checkIn?.note ? <ThemedText selectable>{checkIn.note}</ThemedText> : null}
+        {checkIn ? <CheckInDetails checkIn={checkIn} tags={tags} /> : null}
       </Card>
       <IconNote icon="lock">
         This day is read-only. You can change today and the six days before it.

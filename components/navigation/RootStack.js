@@ -19,9 +19,13 @@ export default function RootStack({ isOnboardingDone, isWeightEnabled }) {
         <Stack.Screen name="clear-today" options={SHEET_OPTIONS} />
         <Stack.Screen name="day/[date]" options={SHEET_OPTIONS} />
         <Stack.Screen name="delete-data" options={MODAL_OPTIONS} />
+        <Stack.Screen name="tags/edit" options={MODAL_OPTIONS} />
+        <Stack.Screen name="breathe" options={{ animation: "fade" }} />
         <Stack.Screen name="about" />
         <Stack.Screen name="privacy" />
         <Stack.Screen name="support" />
+        <Stack.Screen name="tags/index" />
+        <Stack.Screen name="week" />
         <Stack.Protected guard={isWeightEnabled}>
           <Stack.Screen name="weight/index" />
           <Stack.Screen name="weight/entry" options={MODAL_OPTIONS} />

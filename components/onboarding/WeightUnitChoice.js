@@ -22,5 +22,5 @@ export default function WeightUnitChoice({ onChange, unit }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xxs, paddingBottom: SPACING.md, paddingTop: SPACING.xs },
+  content: { paddingBottom: SPACING.md },
 });

@@ -8,49 +8,73 @@ import { Card, layoutStyles, ThemedText, useLayoutMode } from "../ui";
 const MAX_DISPLAY_FONT_SCALE = 1.3;
 
 /** summary is the result of summarizeToday. */
-export default function SummaryCard({ onOpenDay, summary }) {
+export default function SummaryCard({ onOpenDay, showsStreaks, summary }) {
   const styles = useStyles();
   const { isCompact, isLargeText } = useLayoutMode();
-  const { bestStreak, currentStreak, recentDays } = summary;
+  const { accessibleName, label, value } = getHeadline(summary, showsStreaks);
 
   return (
     <Card style={styles.card}>
       <View style={isLargeText ? styles.stackedHeader : [layoutStyles.row, styles.header]}>
         <View
           accessible
-          aria-label={`Current streak: ${formatCount(currentStreak, "day")}`}
+          aria-label={`${accessibleName}: ${formatCount(value, "day")}`}
           role="group"
         >
           <ThemedText
-            color={currentStreak === 0 ? "secondaryText" : "text"}
+            color={value === 0 ? "secondaryText" : "text"}
             maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-            variant={currentStreak < (isCompact ? 100 : 1000) ? "display" : "title"}
+            variant={value < (isCompact ? 100 : 1000) ? "display" : "title"}
           >
-            {currentStreak}
+            {value}
           </ThemedText>
         </View>
         <View style={isLargeText ? null : layoutStyles.fill}>
           <View style={[layoutStyles.splitRow, styles.labelRow]}>
             <ThemedText aria-hidden variant="bodyStrong">
-              day streak
+              {label}
             </ThemedText>
-            <View
-              accessible
-              aria-label={`Best streak: ${formatCount(bestStreak, "day")}`}
-              role="group"
-              style={styles.bestStreak}
-            >
-              <ThemedText variant="label">{`Best ${bestStreak}`}</ThemedText>
-            </View>
+            {showsStreaks ? <BestStreakLabel bestStreak={summary.bestStreak} /> : null}
           </View>
           <ThemedText color="secondaryText" variant="footnote">
             {describeRecentDays(summary)}
           </ThemedText>
         </View>
       </View>
-      <RecentCheckInsRow days={recentDays} onOpenDay={onOpenDay} />
+      <RecentCheckInsRow
+        days={summary.recentDays}
+        onOpenDay={onOpenDay}
+        showsStreaks={showsStreaks}
+      />
     </Card>
   );
+}
+
+function BestStreakLabel({ bestStreak }) {
+  const styles = useStyles();
+
+  return (
+    <View
+      accessible
+      aria-label={`Best streak: ${formatCount(bestStreak, "day")}`}
+      role="group"
+      style={styles.bestStreak}
+    >
+      <ThemedText variant="label">{`Best ${bestStreak}`}</ThemedText>
+    </View>
+  );
+}
+
+function getHeadline({ currentStreak, weekLoggedCount }, showsStreaks) {
+  if (showsStreaks) {
+    return { accessibleName: "Current streak", label: "day streak", value: currentStreak };
+  }
+
+  return {
+    accessibleName: "Logged this week",
+    label: `${weekLoggedCount === 1 ? "day" : "days"} logged this week`,
+    value: weekLoggedCount,
+  };
 }
 
 function describeRecentDays({ hasCheckIns, recentCounts: { goodCount, loggedCount } }) {

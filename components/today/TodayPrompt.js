@@ -1,8 +1,12 @@
+import InactivityPrompt from "./InactivityPrompt";
 import MoveToYesterdayPrompt from "./MoveToYesterdayPrompt";
+import WeekPrompt from "./WeekPrompt";
 import YesterdayPrompt from "./YesterdayPrompt";
 
 const PROMPT_COMPONENTS = {
+  inactivity: InactivityPrompt,
   moveToYesterday: MoveToYesterdayPrompt,
+  week: WeekPrompt,
   yesterday: YesterdayPrompt,
 };
 

@@ -1,14 +1,9 @@
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
 import IconNote from "./IconNote";
+import { useAnnouncement } from "./useAnnouncement";
 
 /** Shows and announces message. Renders nothing without one. */
 export default function ErrorMessage({ color = "danger", message }) {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   return message ? (
     <IconNote color={color} icon="alert">

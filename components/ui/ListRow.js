@@ -63,6 +63,6 @@ export default function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 54, paddingVertical: SPACING.xs },
+  row: { minHeight: 54, paddingVertical: SPACING.sm },
   text: { flexShrink: 1 },
 });

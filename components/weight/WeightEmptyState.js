@@ -1,23 +1,17 @@
-import { View } from "react-native";
-import { createThemedStyles } from "../../context/theme";
-import { RADIUS, SPACING } from "../../design";
-import { Button, Card, Icon, IllustratedMessage } from "../ui";
+import { Button, Card, IconDisc, IllustratedMessage } from "../ui";
+
+const ILLUSTRATION = (
+  <IconDisc backgroundColor="surfaceVariant" color="secondaryText" name="trend" />
+);
 
 /** dayCount is the selected range when older entries exist, and null when there are none at all. */
 export default function WeightEmptyState({ dayCount, onAdd, onShowAll }) {
-  const styles = useStyles();
-  const illustration = (
-    <View style={styles.illustration}>
-      <Icon color="secondaryText" name="trend" size={48} strokeWidth={1.5} />
-    </View>
-  );
-
   if (dayCount === null) {
     return (
       <Card>
         <IllustratedMessage
-          illustration={illustration}
-          message="There is no goal here. Add one as often, or as rarely, as helps you."
+          illustration={ILLUSTRATION}
+          message="There is no target here. Weigh as often, or as rarely, as helps you."
           title="Log your first weight to see a trend."
         />
         <Button label="Add weight" onPress={onAdd} />
@@ -28,7 +22,7 @@ export default function WeightEmptyState({ dayCount, onAdd, onShowAll }) {
   return (
     <Card>
       <IllustratedMessage
-        illustration={illustration}
+        illustration={ILLUSTRATION}
         message="Your earlier entries are still here."
         title={`No entries in the last ${dayCount} days.`}
       />
@@ -36,11 +30,3 @@ export default function WeightEmptyState({ dayCount, onAdd, onShowAll }) {
     </Card>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  illustration: {
-    backgroundColor: colors.surfaceVariant,
-    borderRadius: RADIUS.pill,
-    padding: SPACING.xxl,
-  },
-}));

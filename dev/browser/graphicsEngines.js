@@ -1,10 +1,10 @@
 import { setWasmUrl } from "@lottiefiles/dotlottie-react";
+import lottieWasm from "@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm";
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
+import canvasKitWasm from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { Asset } from "expo-asset";
 
 // Both files belong to transitive dependencies, so each matches the version of its loader.
-import lottieWasm from "@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm";
-import canvasKitWasm from "canvaskit-wasm/bin/full/canvaskit.wasm";
 
 /** Points Lottie and Skia at bundled WebAssembly files. By default they request them from a CDN. */
 export async function loadGraphicsEngines() {

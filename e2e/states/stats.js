@@ -14,6 +14,8 @@ export const states = [
   },
   { name: "charts-one-point", scenario: "three-days", steps: [SHOW_CHARTS] },
   { name: "charts-equal-values", scenario: "equal-values", steps: [SHOW_CHARTS] },
+  { name: "weekday-pattern", scenario: "patterns", steps: [scrollToText("By weekday")] },
+  { name: "tag-patterns", scenario: "patterns", steps: [scrollToText("Noted most")] },
   { name: "charts-gaps", scenario: "long-gaps", steps: [SHOW_CHARTS] },
   { name: "charts-ten-years", scenario: "ten-years", steps: [SHOW_CHARTS] },
 ].map((state) => ({ path: "/stats", ...state }));

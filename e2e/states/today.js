@@ -1,8 +1,11 @@
 import {
   fillField,
   longPressButton,
+  openTab,
   pressButton,
   scrollToText,
+  toggleChip,
+  toggleSwitch,
   waitForText,
 } from "../support/steps";
 
@@ -61,6 +64,30 @@ export const states = [
     answer: "2027-01-09,good",
     scenario: "typical",
     steps: [waitForText("nothing was saved")],
+  },
+  {
+    name: "good-with-tags",
+    scenario: "typical",
+    steps: [
+      ...LOG_GOOD_DAY,
+      pressButton("Add a note or tags"),
+      pressButton("More…"),
+      toggleChip("Slept well"),
+      scrollToText("Slept well"),
+    ],
+  },
+  { name: "after-inactivity", scenario: "long-gaps", steps: [scrollToText("good to see you")] },
+  {
+    name: "new-week",
+    now: "2027-01-24T20:41",
+    scenario: "typical",
+    steps: [scrollToText("See your week")],
+  },
+  {
+    name: "streaks-hidden",
+    path: "/settings",
+    scenario: "typical",
+    steps: [toggleSwitch("Show streaks"), openTab("Today")],
   },
   { name: "all-badges", scenario: "all-badges", steps: [scrollToText("Every milestone reached")] },
 ];

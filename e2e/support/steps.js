@@ -16,6 +16,14 @@ export function selectSegment(name) {
   return (page) => page.getByRole("radio", { exact: true, name }).last().click();
 }
 
+export function toggleChip(name) {
+  return (page) => page.getByRole("checkbox", { exact: true, name }).last().click();
+}
+
+export function openTab(name) {
+  return (page) => page.getByRole("tab", { name }).click();
+}
+
 export function toggleSwitch(name) {
   return (page) => page.getByRole("switch", { exact: true, name }).last().click();
 }

@@ -1,10 +1,14 @@
-import { listBadgeStatuses } from "../../utils/badgeRules";
-import { useAppStore, useCheckIns, useToday } from "../useAppStore";
+import { isStreakBadge, listBadgeStatuses } from "../../utils/badgeRules";
+import { useAppStore, useCheckIns, useSetting, useToday } from "../useAppStore";
 
+/** Returns the statuses of the badges on show. Streak badges are still earned while hidden. */
 export function useBadgeStatuses() {
   const checkIns = useCheckIns();
   const earnedBadges = useAppStore((state) => state.earnedBadges);
+  const showsStreaks = useSetting("showStreaks");
   const today = useToday();
 
-  return listBadgeStatuses({ checkIns, earnedBadges, today });
+  return listBadgeStatuses({ checkIns, earnedBadges, today }).filter(
+    ({ id }) => showsStreaks || !isStreakBadge(id)
+  );
 }

@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import { isInEditWindow } from "../../utils/editWindow";
 import { isValidDate } from "../../utils/localDates";
-import { useToday } from "../useAppStore";
+import { useTags, useToday } from "../useAppStore";
 import { useDayEditor } from "./useDayEditor";
 
 export function useDayDetailViewModel() {
   const { date } = useLocalSearchParams();
+  const tags = useTags();
   const today = useToday();
   const editor = useDayEditor(date);
 
@@ -14,5 +15,6 @@ export function useDayDetailViewModel() {
     editor,
     isEditable: isInEditWindow(date, today),
     isViewable: isValidDate(date) && date <= today,
+    tags,
   };
 }

@@ -3,11 +3,13 @@ import { useAppStore } from "../useAppStore";
 import { useClearDay } from "./useClearDay";
 import { useNoteDraft } from "./useNoteDraft";
 import { useSaveOutcome } from "./useSaveOutcome";
+import { useTagPicker } from "./useTagPicker";
 
 /** The check-in of date and the operations on it, shared by Today and Day Detail. */
 export function useDayEditor(date) {
   const checkIn = useAppStore((state) => findByDate(state.checkIns, date));
   const noteDraft = useNoteDraft(date, checkIn?.note);
+  const tagPicker = useTagPicker(checkIn);
   const saveOutcome = useSaveOutcome();
   const clearStoredDay = useClearDay(date);
 
@@ -23,5 +25,6 @@ export function useDayEditor(date) {
     noteDraft,
     outcome: checkIn?.outcome ?? null,
     selectOutcome: (outcome) => saveOutcome(date, outcome),
+    tagPicker,
   };
 }

@@ -3,21 +3,19 @@ import { saveCheckIn } from "../../actions/checkIns";
 import { playHaptic } from "../../actions/haptics";
 import { useServices } from "../../context/services";
 import { describeOutcome } from "../../utils/textFormats";
-import { celebrateBadges } from "../navigation";
-import { useSaveAction } from "../useAction";
+import { useCheckInAction } from "./useCheckInAction";
 
 /** Returns a function that saves an outcome, gives the feedback and resolves to isSuccess. */
 export function useSaveOutcome() {
   const services = useServices();
-  const runSaveCheckIn = useSaveAction(saveCheckIn);
+  const runSaveCheckIn = useCheckInAction(saveCheckIn);
 
   return async function saveOutcome(date, outcome) {
     playHaptic(services, "confirmation");
-    const { isSuccess, result } = await runSaveCheckIn({ date, outcome });
+    const { isSuccess } = await runSaveCheckIn({ date, outcome });
 
     if (isSuccess) {
       AccessibilityInfo.announceForAccessibility(`Saved as a ${describeOutcome(outcome)}`);
-      celebrateBadges(result.newBadgeIds);
     }
 
     return isSuccess;

@@ -2,9 +2,9 @@ import { openSystemSettings } from "../../actions/links";
 import { setReminderEnabled } from "../../actions/reminderSchedule";
 import { countDaysBetween } from "../../utils/localDates";
 import { findFirstUnloggedDate, getNextOccurrenceDate } from "../../utils/reminderDates";
+import { useSettingState } from "../settings/useSettingState";
 import { useAction, useSaveAction } from "../useAction";
 import { useAppStore, useSetting } from "../useAppStore";
-import { useSettingState } from "../settings/useSettingState";
 
 export function useReminderSettings() {
   const [time, setTime] = useSettingState("reminderTime");

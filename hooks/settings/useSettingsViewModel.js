@@ -5,6 +5,7 @@ import { useShareAction } from "./useShareAction";
 
 export function useSettingsViewModel() {
   const [appearanceMode, setAppearanceMode] = useSettingState("appearance");
+  const [showsStreaks, setShowsStreaks] = useSettingState("showStreaks");
   const [isWeightEnabled, setWeightEnabled] = useSettingState("weightEnabled");
   const [weightUnit, setWeightUnit] = useSettingState("weightUnit");
 
@@ -12,6 +13,7 @@ export function useSettingsViewModel() {
     appearance: { mode: appearanceMode, setMode: setAppearanceMode },
     exportBackup: useShareAction(shareBackup),
     reminder: useReminderSettings(),
+    streaks: { areShown: showsStreaks, setShown: setShowsStreaks },
     weight: {
       isEnabled: isWeightEnabled,
       setEnabled: setWeightEnabled,

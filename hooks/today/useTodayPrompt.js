@@ -1,13 +1,14 @@
+import { router } from "expo-router";
 import { moveCheckInToPreviousDate } from "../../actions/checkIns";
 import { updateSettings } from "../../actions/settings";
 import { useServices } from "../../context/services";
 import { useShowToast } from "../../context/toast";
 import { addDays } from "../../utils/localDates";
 import { selectTodayPrompt } from "../../utils/todayPrompts";
+import { useCheckInAction } from "../checkIn/useCheckInAction";
 import { useSaveOutcome } from "../checkIn/useSaveOutcome";
-import { celebrateBadges } from "../navigation";
-import { useAppStore, useToday } from "../useAppStore";
 import { useSaveAction } from "../useAction";
+import { useAppStore, useToday } from "../useAppStore";
 
 /** Returns { accept, dismiss, name } for the prompt that is due, or null. */
 export function useTodayPrompt({ checkIn, noteDraft }) {
@@ -17,16 +18,15 @@ export function useTodayPrompt({ checkIn, noteDraft }) {
   const name = useAppStore((state) => selectTodayPrompt({ ...state, checkInTime }));
   const showToast = useShowToast();
   const saveOutcome = useSaveOutcome();
-  const runMoveCheckIn = useSaveAction(moveCheckInToPreviousDate);
+  const runMoveCheckIn = useCheckInAction(moveCheckInToPreviousDate);
   const runUpdateSettings = useSaveAction(updateSettings);
 
   async function moveToYesterday() {
     noteDraft.flush();
-    const { isSuccess, result } = await runMoveCheckIn({ date: today });
+    const { isSuccess } = await runMoveCheckIn({ date: today });
 
     if (isSuccess) {
       showToast({ message: "Moved to yesterday" });
-      celebrateBadges(result.newBadgeIds);
     }
   }
 
@@ -34,8 +34,18 @@ export function useTodayPrompt({ checkIn, noteDraft }) {
     runUpdateSettings({ yesterdayPromptDismissedOn: today });
   }
 
+  function dismissWeekPrompt() {
+    runUpdateSettings({ weekPromptDismissedOn: today });
+  }
+
+  function openWeek() {
+    router.navigate("/week");
+    dismissWeekPrompt();
+  }
+
   const handlersByName = {
     moveToYesterday: { accept: moveToYesterday, dismiss: dismissYesterdayPrompts },
+    week: { accept: openWeek, dismiss: dismissWeekPrompt },
     yesterday: {
       accept: (outcome) => saveOutcome(addDays(today, -1), outcome),
       dismiss: dismissYesterdayPrompts,

@@ -1,3 +1,4 @@
+import { useLocale } from "../../context/locale";
 import { findNextBadge } from "../../utils/badgeRules";
 import { summarizeToday } from "../../utils/todaySummary";
 import { useBadgeStatuses } from "../badges/useBadgeStatuses";
@@ -9,6 +10,8 @@ export function useTodayViewModel() {
   const checkIns = useCheckIns();
   const today = useToday();
   const maxStreakLength = useSetting("maxStreakLength");
+  const showsStreaks = useSetting("showStreaks");
+  const { firstWeekday } = useLocale();
   const badgeStatuses = useBadgeStatuses();
   const editor = useDayEditor(today);
   const prompt = useTodayPrompt(editor);
@@ -17,7 +20,8 @@ export function useTodayViewModel() {
     editor,
     nextBadge: findNextBadge(badgeStatuses),
     prompt,
-    summary: summarizeToday({ checkIns, maxStreakLength, today }),
+    showsStreaks,
+    summary: summarizeToday({ checkIns, firstWeekday, maxStreakLength, today }),
     today,
   };
 }

@@ -3,8 +3,8 @@ import { saveWeightEntry } from "../../actions/weightEntries";
 import { useServices } from "../../context/services";
 import { parseWeightInput } from "../../utils/weightInput";
 import { formatWeightNumber } from "../../utils/weightUnits";
-import { useSetting, useToday } from "../useAppStore";
 import { useSaveAction } from "../useAction";
+import { useSetting, useToday } from "../useAppStore";
 import { useDeleteWeightEntry } from "./useDeleteWeightEntry";
 
 /** Edits the entry with entryId, or adds one when there is none. Calls onDone after a change. */

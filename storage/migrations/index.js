@@ -1,8 +1,9 @@
 import { INITIAL_SCHEMA } from "./001-initial-schema";
 import { REMINDER_STATE } from "./002-reminder-state";
+import { TAGS } from "./003-tags";
 
 /** MIGRATIONS[n] upgrades schema version n to n + 1. Append only: a released entry never changes. */
-export const MIGRATIONS = [INITIAL_SCHEMA, REMINDER_STATE];
+export const MIGRATIONS = [INITIAL_SCHEMA, REMINDER_STATE, TAGS];
 
 export class NewerSchemaError extends Error {
   constructor(schemaVersion) {

@@ -1,0 +1,52 @@
+import { View } from "react-native";
+import { OUTCOMES } from "../../constants/outcomes";
+import { describeComebacks, describeWeekdayPattern } from "../../utils/patternText";
+import { describeOutcome } from "../../utils/textFormats";
+import { SceneIllustration } from "../illustrations";
+import { TopTagsCard } from "../tags";
+import { Card, CardHeader, layoutStyles, SectionLabel } from "../ui";
+import MonthlyChart from "./MonthlyChart";
+import PatternCard from "./PatternCard";
+import WeekdayChart from "./WeekdayChart";
+
+/** patterns is the result of summarizePatterns, and stats that of summarizeStats. */
+export default function PatternsSection({ patterns, stats }) {
+  const { afterChallengingDay, tagPatterns, topTags, weekdayPatterns } = patterns;
+
+  return (
+    <>
+      <SectionLabel>Patterns</SectionLabel>
+      <Card>
+        <CardHeader
+          description={
+            weekdayPatterns.map(describeWeekdayPattern).join(" ") ||
+            "No weekday clearly stands out so far."
+          }
+          title="By weekday"
+        />
+        <WeekdayChart weekdays={stats.weekdays} />
+      </Card>
+      <Card>
+        <CardHeader title="By month" />
+        <MonthlyChart months={stats.months} />
+      </Card>
+      {tagPatterns.map((pattern) => (
+        <PatternCard key={pattern.subject.id} pattern={pattern} />
+      ))}
+      <TopTagsCard
+        groups={OUTCOMES.map((outcome) => ({
+          label: `On ${describeOutcome(outcome)}s`,
+          tags: topTags[outcome],
+        }))}
+      />
+      {afterChallengingDay.goodCount > 0 ? (
+        <Card style={layoutStyles.row}>
+          <SceneIllustration name="mixed" size={56} />
+          <View style={layoutStyles.fill}>
+            <CardHeader description={describeComebacks(afterChallengingDay)} title="Coming back" />
+          </View>
+        </Card>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { default as WeekSummary } from "./WeekSummary";

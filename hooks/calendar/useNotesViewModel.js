@@ -1,0 +1,34 @@
+import { useMemo, useState } from "react";
+import { sliceUntil } from "../../utils/datedRecords";
+import { buildNoteIndex, searchNotes } from "../../utils/noteSearch";
+import { listTopTags } from "../../utils/tags";
+import { useCheckIns, useTags, useToday } from "../useAppStore";
+
+const EMPTY_FILTER = { outcome: null, query: "", tagIds: [] };
+
+/** Returns the notes that match the filter. While isActive is false, it indexes nothing. */
+export function useNotesViewModel(isActive) {
+  const checkIns = useCheckIns();
+  const tags = useTags();
+  const today = useToday();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  // React Compiler would group this with the search, and rebuild the index on every keystroke.
+  const { noteIndex, usedTags } = useMemo(() => {
+    const history = isActive ? sliceUntil(checkIns, today) : [];
+
+    return {
+      noteIndex: buildNoteIndex(history, tags),
+      usedTags: listTopTags(history, tags, tags.length),
+    };
+  }, [checkIns, isActive, tags, today]);
+
+  return {
+    clearFilter: () => setFilter(EMPTY_FILTER),
+    filter,
+    hasNotes: noteIndex.length > 0,
+    results: searchNotes(noteIndex, filter),
+    tags,
+    updateFilter: (changes) => setFilter((currentFilter) => ({ ...currentFilter, ...changes })),
+    usedTags,
+  };
+}

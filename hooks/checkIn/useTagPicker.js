@@ -1,0 +1,27 @@
+import { setTagSelected } from "../../actions/checkIns";
+import { playHaptic } from "../../actions/haptics";
+import { useServices } from "../../context/services";
+import { rankTagsForCheckIn } from "../../utils/tags";
+import { openTagForm } from "../navigation";
+import { useSaveAction } from "../useAction";
+import { useCheckIns, useTags } from "../useAppStore";
+
+/** Returns the props of TagPicker for checkIn, which is null for an unlogged date. */
+export function useTagPicker(checkIn) {
+  const services = useServices();
+  const checkIns = useCheckIns();
+  const tags = useTags();
+  const runSetTagSelected = useSaveAction(setTagSelected);
+  const date = checkIn?.date;
+
+  function toggleTag({ id, isSelected }) {
+    playHaptic(services, "selection");
+    runSetTagSelected({ date, isSelected: !isSelected, tagId: id });
+  }
+
+  return {
+    onAddTag: () => openTagForm({ date }),
+    onToggleTag: toggleTag,
+    tags: checkIn ? rankTagsForCheckIn(checkIn, checkIns, tags) : [],
+  };
+}

@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { setTagSelected } from "../../actions/checkIns";
+import { saveTag } from "../../actions/tags";
+import { useServices } from "../../context/services";
+import { parseTagName } from "../../utils/tags";
+import { useSaveAction } from "../useAction";
+import { useTags } from "../useAppStore";
+
+/** Edits the tag with tagId, or adds one and selects it on date. Calls onDone after a change. */
+export function useTagForm({ date, onDone, tagId }) {
+  const { createId } = useServices();
+  const tags = useTags();
+  const runSaveTag = useSaveAction(saveTag);
+  const runSetTagSelected = useSaveAction(setTagSelected);
+  const [tag] = useState(
+    () => tags.find(({ id }) => id === tagId) ?? { id: createId(), isHidden: false, name: "" }
+  );
+  const [text, setText] = useState(tag.name);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const { errorMessage, name } = parseTagName(text, tags, tag.id);
+
+  async function submit(isHidden) {
+    setWasSubmitted(true);
+
+    if (errorMessage) {
+      return;
+    }
+
+    const { isSuccess } = await runSaveTag({ id: tag.id, isHidden, name });
+
+    if (!isSuccess) {
+      return;
+    }
+
+    if (date) {
+      await runSetTagSelected({ date, isSelected: true, tagId: tag.id });
+    }
+
+    onDone();
+  }
+
+  return {
+    errorMessage: wasSubmitted ? errorMessage : undefined,
+    isHidden: tag.isHidden,
+    isNew: tag.name === "",
+    save: () => submit(tag.isHidden),
+    setText,
+    text,
+    toggleHidden: () => submit(!tag.isHidden),
+  };
+}

@@ -1,0 +1,12 @@
+import { countTagUses } from "../../utils/tags";
+import { useCheckIns, useTags } from "../useAppStore";
+
+export function useTagsViewModel() {
+  const useCounts = countTagUses(useCheckIns());
+  const tags = useTags().map((tag) => ({ ...tag, dayCount: useCounts.get(tag.id) ?? 0 }));
+
+  return {
+    hiddenTags: tags.filter(({ isHidden }) => isHidden),
+    visibleTags: tags.filter(({ isHidden }) => !isHidden),
+  };
+}
