@@ -33,8 +33,9 @@ export function findWeekdayPatterns(weekdays) {
     goodCount: weekdays.reduce((sum, { goodCount }) => sum + goodCount, 0),
     loggedCount: weekdays.reduce((sum, { loggedCount }) => sum + loggedCount, 0),
   };
+  const comparisons = weekdays.map((counts) => compareWithOthers(counts.weekday, counts, total));
 
-  return selectPatterns(weekdays.map((counts) => compareWithOthers(counts.weekday, counts, total)));
+  return selectPatterns(comparisons);
 }
 
 /** Compares each tag among tagged days only, because people tag challenging days more often. */
@@ -43,21 +44,24 @@ export function findTagPatterns(checkIns, tags) {
   const total = countOutcomes(taggedCheckIns);
   const loggedCounts = countTagUses(taggedCheckIns);
   const goodCounts = countTagUses(filterByOutcome(taggedCheckIns, GOOD));
+  const comparisons = tags.map((tag) => {
+    const counts = {
+      goodCount: goodCounts.get(tag.id) ?? 0,
+      loggedCount: loggedCounts.get(tag.id) ?? 0,
+    };
 
-  return selectPatterns(
-    tags.map((tag) => {
-      const counts = {
-        goodCount: goodCounts.get(tag.id) ?? 0,
-        loggedCount: loggedCounts.get(tag.id) ?? 0,
-      };
+    return compareWithOthers(tag, counts, total);
+  });
 
-      return compareWithOthers(tag, counts, total);
-    })
-  );
+  return selectPatterns(comparisons.filter(hasMinGroupSizes));
 }
 
 function hasTags({ tagIds }) {
   return tagIds.length > 0;
+}
+
+function hasMinGroupSizes({ group, others }) {
+  return Math.min(group.loggedCount, others.loggedCount) >= MIN_GROUP_SIZE;
 }
 
 function compareWithOthers(subject, { goodCount, loggedCount }, total) {
@@ -73,12 +77,10 @@ function compareWithOthers(subject, { goodCount, loggedCount }, total) {
 
 /** Returns the comparisons of one family that are patterns, the most significant first. */
 function selectPatterns(comparisons) {
-  const testedComparisons = comparisons.filter(
-    ({ group, others }) => Math.min(group.loggedCount, others.loggedCount) >= MIN_GROUP_SIZE
-  );
-  const maxPValue = FAMILY_SIGNIFICANCE_LEVEL / testedComparisons.length;
+  const maxPValue = FAMILY_SIGNIFICANCE_LEVEL / comparisons.length;
 
-  return testedComparisons
+  return comparisons
+    .filter(hasMinGroupSizes)
     .filter(
       (comparison) =>
         Math.abs(calculateDifferencePercent(comparison)) >= MIN_RATE_DIFFERENCE_PERCENT
