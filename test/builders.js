@@ -9,6 +9,7 @@ export function createCheckIn({ date, ...fields }) {
     date,
     note: null,
     outcome: "good",
+    tagIds: [],
     updatedAt: timestamp,
     ...fields,
   };
@@ -26,6 +27,10 @@ export function createConsecutiveCheckIns(dayCount, endDate, outcome = "good") {
   return listDates(addDays(endDate, 1 - dayCount), endDate).map((date) =>
     createCheckIn({ date, outcome })
   );
+}
+
+export function createTag({ name, ...fields }) {
+  return { id: name.toLowerCase(), isHidden: false, name, ...fields };
 }
 
 export function createEarnedBadge(badgeId, earnedOnDate) {

@@ -2,6 +2,7 @@ import { readCheckIns, writeCheckIns } from "../storage/checkInsTable";
 import { writeEarnedBadges } from "../storage/earnedBadgesTable";
 import { migrateDatabase } from "../storage/migrations";
 import { writeSettings } from "../storage/settingsTable";
+import { writeTags } from "../storage/tagsTable";
 import { createEmptyUserData } from "../storage/userData";
 import { writeWeightEntries } from "../storage/weightEntriesTable";
 import { createMemoryConnection } from "./memoryConnection";
@@ -20,7 +21,7 @@ export async function createMigratedConnection() {
 /** Stores the data of an onboarded user, whose first launch is their first check-in, or today. */
 export async function seedUserData(
   connection,
-  { checkIns = [], earnedBadges = [], settings, weightEntries = [] },
+  { checkIns = [], earnedBadges = [], settings, tags = [], weightEntries = [] },
   today
 ) {
   const defaults = createEmptyUserData(checkIns[0]?.date ?? today).settings;
@@ -28,6 +29,7 @@ export async function seedUserData(
   await migrateDatabase(connection);
   await writeCheckIns(connection, checkIns);
   await writeEarnedBadges(connection, earnedBadges);
+  await writeTags(connection, tags);
   await writeWeightEntries(connection, weightEntries);
   await writeSettings(connection, defaults, { onboardingDone: true, ...settings });
 }
@@ -43,6 +45,12 @@ export async function readNotesByDate(connection) {
   const checkIns = await readCheckIns(connection);
 
   return Object.fromEntries(checkIns.map(({ date, note }) => [date, note]));
+}
+
+export async function readTagIdsByDate(connection) {
+  const checkIns = await readCheckIns(connection);
+
+  return Object.fromEntries(checkIns.map(({ date, tagIds }) => [date, tagIds]));
 }
 
 /** Makes every statement that matches pattern throw error. Returns a function that stops it. */

@@ -44,6 +44,7 @@ export function createFakeDevice({
     reminderTray: createFakeReminderTray(),
     sharing: createFakeSharing(),
     splashScreen: { hide: jest.fn(), preventAutoHide: jest.fn() },
+    wakeLock: { acquire: jest.fn(async () => {}), release: jest.fn(async () => {}) },
   };
 }
 

@@ -2,8 +2,13 @@ import "@shopify/react-native-skia/jestSetup";
 import { UIManager } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
-// expo-router/testing-library installs Reanimated's mock, whose makeMutable() lacks get().
-jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+// The real Reanimated, instead of the mock that expo-router/testing-library installs, whose
+// makeMutable() lacks get(). It reads Reduce Motion only on import, so tests set the hook's value.
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  useReducedMotion: jest.fn(() => false),
+}));
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock")

@@ -30,6 +30,19 @@ export async function selectOption(name) {
   await waitUntilIdle();
 }
 
+export function getChip(name) {
+  return screen.getByRole("checkbox", { name });
+}
+
+export function queryChip(name) {
+  return screen.queryByRole("checkbox", { name });
+}
+
+export async function toggleChip(name) {
+  fireEvent.press(getChip(name));
+  await waitUntilIdle();
+}
+
 // Testing Library's role queries and toBeChecked do not recognize Android's host switch.
 function getSwitch(name) {
   return screen

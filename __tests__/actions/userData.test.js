@@ -3,15 +3,28 @@ import { clearCheckIn, saveNote } from "../../actions/checkIns";
 import { deleteAllData } from "../../actions/dataDeletion";
 import { shareBackup } from "../../actions/exports";
 import { createDiagnosticsQueue } from "../../storage/diagnosticsQueue";
-import { createCheckIn, createEarnedBadge, createWeightEntry } from "../../test/builders";
+import {
+  createCheckIn,
+  createEarnedBadge,
+  createTag,
+  createWeightEntry,
+} from "../../test/builders";
 import { failStatements } from "../../test/database";
 import { createSeededDevice, createTestServices, launchOnDevice } from "../../test/services";
 
 const NOTE = 'Ate at my desk, "again" ☕';
 const USER_DATA = {
-  checkIns: [createCheckIn({ date: "2027-01-20", note: NOTE, outcome: "challenging" })],
+  checkIns: [
+    createCheckIn({
+      date: "2027-01-20",
+      note: NOTE,
+      outcome: "challenging",
+      tagIds: ["tired", "deadline"],
+    }),
+  ],
   earnedBadges: [createEarnedBadge("streak-3", "2027-01-10")],
   settings: { maxStreakLength: 3, notificationId: "reminder-1", weightUnit: "lb" },
+  tags: [createTag({ isHidden: true, name: "Deadline" })],
   weightEntries: [createWeightEntry({ date: "2027-01-20", valueKg: 68.04 })],
 };
 
@@ -21,6 +34,7 @@ const EXPORT_KEYS_BY_TABLE = {
   diagnostic_events: null,
   earned_badges: "earnedBadges",
   settings: "settings",
+  tags: "tags",
   weight_entries: "weightEntries",
 };
 
@@ -63,10 +77,13 @@ describe("shareBackup", () => {
         onboardingDone: true,
         reminderEnabled: false,
         reminderTime: "20:00",
+        showStreaks: true,
+        weekPromptDismissedOn: null,
         weightEnabled: false,
         weightUnit: "lb",
         yesterdayPromptDismissedOn: null,
       },
+      tags: expect.arrayContaining([createTag({ name: "Tired" }), ...USER_DATA.tags]),
       weightEntries: USER_DATA.weightEntries,
     });
   });

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notificationAsync, selectionAsync } from "expo-haptics";
+import { impactAsync, notificationAsync, selectionAsync } from "expo-haptics";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { openSettings, openURL } from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
@@ -11,6 +12,10 @@ import { createFakeDevice } from "../../test/fakeDevice";
 
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-haptics");
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock("expo-linking", () => ({ openSettings: jest.fn(), openURL: jest.fn() }));
 jest.mock("expo-localization", () => ({
   ...jest.requireActual("expo-localization"),
@@ -82,6 +87,21 @@ describe("haptics", () => {
 
     expect(selectionAsync).toHaveBeenCalledTimes(1);
   });
+
+  test("plays soft as a soft impact", async () => {
+    await services.haptics.play("soft");
+
+    expect(impactAsync).toHaveBeenCalledWith("soft");
+  });
+});
+
+test.each([
+  ["acquire", activateKeepAwakeAsync],
+  ["release", deactivateKeepAwake],
+])("wakeLock.%s calls expo-keep-awake with the app's tag", async (methodName, expectedFunction) => {
+  await services.wakeLock[methodName]();
+
+  expect(expectedFunction).toHaveBeenCalledWith("lovage");
 });
 
 describe("links", () => {
