@@ -6,7 +6,7 @@ import { commitTransaction } from "./transaction";
 
 /** Returns the app to a fresh install. watchReminders then cancels the scheduled reminder. */
 export async function deleteAllData(services) {
-  const { clock, database, sharing } = services;
+  const { backupStorage, clock, database, databaseFiles, sharing } = services;
 
   await commitTransaction(services, async (connection) => {
     await deleteAllRows(connection);
@@ -19,6 +19,8 @@ export async function deleteAllData(services) {
 
   const cleanupTasks = [
     sharing.deleteSharedFiles,
+    backupStorage.internalDirectory.deleteAllFiles,
+    databaseFiles.deleteQuarantined,
     // Rebuilds the file, so that no free page keeps deleted content.
     () => database.runExclusive((connection) => connection.execAsync("VACUUM")),
   ];

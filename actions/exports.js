@@ -1,9 +1,19 @@
 import { serializeExport } from "../utils/exportFile";
+import { runBestEffort } from "./failures";
+import { updateSettings } from "./settings";
 
 /** Opens the share sheet with a JSON export. It resolves the same way when that is cancelled. */
-export async function shareBackup({ clock, sharing, store }) {
+export async function shareBackup(services) {
+  const { clock, sharing, store } = services;
+  const state = store.getState();
+  const settingChanges = { lastExportStartedOn: clock.getToday() };
+
   await sharing.shareText({
     fileName: `lovage-${clock.getToday()}.json`,
-    text: serializeExport(store.getState(), clock.getTimestamp()),
+    text: serializeExport(
+      { ...state, settings: { ...state.settings, ...settingChanges } },
+      clock.getTimestamp()
+    ),
   });
+  await runBestEffort(services, "export-failed", () => updateSettings(services, settingChanges));
 }

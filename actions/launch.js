@@ -1,3 +1,4 @@
+import { isCorruptionError } from "../storage/database";
 import { NewerSchemaError } from "../storage/migrations";
 import { readUserData } from "../storage/userData";
 import { syncAchievements } from "./achievements";
@@ -5,8 +6,8 @@ import { recordFailure, runBestEffort } from "./failures";
 import { readOnboardingFlag, writeOnboardingFlag } from "./onboarding";
 
 /**
- * Loads the database into the store and sets loadStatus to "ready", "newerSchema" or "failed".
- * Never rejects, and can be called again after a failure.
+ * Loads the database into the store and sets loadStatus to "ready", "newerSchema", "corrupt" or
+ * "failed". Never rejects, and can be called again after a failure.
  */
 export async function launchApp(services) {
   const { diagnostics, store } = services;
@@ -16,13 +17,16 @@ export async function launchApp(services) {
     await loadUserData(services);
   } catch (error) {
     recordFailure(services, "load-failed", error);
-    store.setState({ loadStatus: error instanceof NewerSchemaError ? "newerSchema" : "failed" });
+    store.setState({ loadStatus: classifyLoadError(error) });
 
     return;
   }
 
   await runBestEffort(services, "achievement-sync-failed", () => syncAchievements(services));
-  store.setState({ loadStatus: "ready" });
+  store.setState(({ settings }) => ({
+    loadStatus: "ready",
+    lockStatus: settings.appLockEnabled ? "locked" : "unlocked",
+  }));
 
   if (flagValue !== store.getState().settings.onboardingDone) {
     await writeOnboardingFlag(services);
@@ -35,7 +39,15 @@ export async function launchApp(services) {
   await runBestEffort(services, "cleanup-failed", services.sharing.deleteSharedFiles);
 }
 
-async function loadUserData({ database, store }) {
+function classifyLoadError(error) {
+  if (error instanceof NewerSchemaError) {
+    return "newerSchema";
+  }
+
+  return isCorruptionError(error) ? "corrupt" : "failed";
+}
+
+export async function loadUserData({ database, store }) {
   await database.open();
   await database.runExclusive(async (connection) => {
     store.setState(await readUserData(connection, store.getState().today));

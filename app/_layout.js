@@ -1,6 +1,9 @@
-import { ErrorBoundary, ErrorScreen } from "../components/errors";
+import { ErrorBoundary, ErrorScreen, RecoveryScreen } from "../components/errors";
+import { LockGate } from "../components/lock";
 import { RootStack } from "../components/navigation";
 import AppProviders from "../context/AppProviders";
+import { useRecovery } from "../hooks/backups/useRecovery";
+import { useAppLock } from "../hooks/useAppLock";
 import { useAppViewModel } from "../hooks/useAppViewModel";
 
 // Puts the tabs under a deep-linked route, so that it has somewhere to go back to.
@@ -9,6 +12,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function AppLayout() {
   const { colorScheme, loadStatus, locale, recordRenderError, retryLaunch, routeGuards } =
     useAppViewModel();
+  const { lockStatus, unlock } = useAppLock();
 
   if (loadStatus === "loading") {
     return null;
@@ -18,11 +22,27 @@ export default function AppLayout() {
     <AppProviders colorScheme={colorScheme} locale={locale}>
       <ErrorBoundary onError={recordRenderError}>
         {loadStatus === "ready" ? (
-          <RootStack {...routeGuards} />
+          <LockGate lockStatus={lockStatus} onUnlock={unlock}>
+            <RootStack {...routeGuards} />
+          </LockGate>
         ) : (
-          <ErrorScreen cause={loadStatus} onRetry={retryLaunch} />
+          <LoadFailure loadStatus={loadStatus} onRetry={retryLaunch} />
         )}
       </ErrorBoundary>
     </AppProviders>
   );
+}
+
+function LoadFailure({ loadStatus, onRetry }) {
+  return loadStatus === "corrupt" ? (
+    <Recovery onRetry={onRetry} />
+  ) : (
+    <ErrorScreen cause={loadStatus} onRetry={onRetry} />
+  );
+}
+
+function Recovery({ onRetry }) {
+  const { backup, recover } = useRecovery();
+
+  return <RecoveryScreen backup={backup} onRecover={recover} onRetry={onRetry} />;
 }

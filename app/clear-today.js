@@ -1,5 +1,4 @@
-import { ClearTodayConfirmation } from "../components/today";
-import { Sheet } from "../components/ui";
+import { Sheet, SheetConfirmation } from "../components/ui";
 import { useClearToday } from "../hooks/today/useClearToday";
 
 export default function ClearTodayRoute() {
@@ -7,7 +6,12 @@ export default function ClearTodayRoute() {
 
   return (
     <Sheet>
-      <ClearTodayConfirmation onClear={clearToday} />
+      <SheetConfirmation
+        confirmLabel="Clear today"
+        message="This removes today’s check-in and anything you added to it."
+        onConfirm={clearToday}
+        title="Start today over?"
+      />
     </Sheet>
   );
 }

@@ -20,7 +20,7 @@ export default function DeleteDataRoute() {
   return (
     <ModalScreen onClose={popRoute} title="Delete all data?">
       <ThemedText color="secondaryText">
-        {`This removes ${formatCount(checkInCount, "check-in")}${weightsText}, your badges and your settings from this phone. It can’t be undone. Files you saved elsewhere remain.`}
+        {`This removes ${formatCount(checkInCount, "check-in")}${weightsText}, your tags, badges, settings and daily backups from this phone. It can’t be undone. Files you saved elsewhere remain.`}
       </ThemedText>
       <Button icon="share" label="Export a copy first" onPress={exportBackup} variant="secondary" />
       <ThemedText aria-hidden variant="bodyStrong">

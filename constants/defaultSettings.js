@@ -1,8 +1,11 @@
 /** Settings that belong to the person. They are the `settings` of an export. */
 export const PORTABLE_SETTINGS = {
   appearance: "system",
+  appLockEnabled: false,
   diagnosticsEnabled: true,
+  exportPromptDismissedOn: null,
   firstLaunchDate: null,
+  lastExportStartedOn: null,
   onboardingDone: false,
   reminderEnabled: false,
   reminderTime: "20:00",
@@ -15,6 +18,10 @@ export const PORTABLE_SETTINGS = {
 
 /** Settings that only have a meaning on the phone that stored them. */
 const DEVICE_SETTINGS = {
+  backupDirectoryUri: null,
+  backupFailure: null,
+  installationId: null,
+  lastBackupOn: null,
   lastReminderResponseId: null,
   notificationId: null,
   reminderBlocked: false,

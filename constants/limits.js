@@ -7,6 +7,11 @@ export const MAX_TAG_NAME_LENGTH = 30;
 
 export const MIN_CHECK_INS_FOR_STATS = 3;
 
+/** Applies to an imported file and, for a zip archive, to its uncompressed contents. */
+export const MAX_IMPORT_MEGABYTES = 25;
+
+export const MAX_IMPORT_ROWS = 100_000;
+
 export const MAX_DIAGNOSTIC_EVENTS = 500;
 
 /** A check-in made before this local time may have been meant for the previous date. */

@@ -16,6 +16,7 @@ export function useAppViewModel() {
   const colorScheme = useAppearance();
   const dataStatus = useAppStore((state) => state.loadStatus);
   const locale = useAppStore((state) => state.locale);
+  const hasImportFile = useAppStore((state) => state.importFile !== null);
   const isOnboardingDone = useSetting("onboardingDone");
   const isWeightEnabled = useSetting("weightEnabled");
   const loadStatus = areFontsLoaded || fontError ? dataStatus : "loading";
@@ -39,6 +40,6 @@ export function useAppViewModel() {
     locale,
     recordRenderError: (error) => recordFailure(services, "render-failed", error),
     retryLaunch: () => launchApp(services),
-    routeGuards: { isOnboardingDone, isWeightEnabled },
+    routeGuards: { hasImportFile, isOnboardingDone, isWeightEnabled },
   };
 }

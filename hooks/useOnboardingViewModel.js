@@ -1,10 +1,12 @@
 import { useState } from "react";
 import { finishOnboarding } from "../actions/onboarding";
+import { usePickImportFile } from "./import/usePickImportFile";
 import { useReminderSettings } from "./reminders/useReminderSettings";
 import { useSaveAction } from "./useAction";
 
 export function useOnboardingViewModel() {
   const runFinishOnboarding = useSaveAction(finishOnboarding);
+  const pickImportFile = usePickImportFile();
   const reminder = useReminderSettings();
   const [weightUnit, setWeightUnit] = useState(null);
 
@@ -12,5 +14,5 @@ export function useOnboardingViewModel() {
     runFinishOnboarding(weightUnit ? { weightEnabled: true, weightUnit } : {});
   }
 
-  return { reminder, setWeightUnit, start, weightUnit };
+  return { pickImportFile, reminder, setWeightUnit, start, weightUnit };
 }

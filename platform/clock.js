@@ -11,14 +11,24 @@ const LOCAL_TIME_OPTIONS = {
 export function createClock({ getNow = () => new Date(), getTimeZone = () => undefined } = {}) {
   /** Returns { date: "YYYY-MM-DD", time: "HH:mm" } for instant in the current time zone. */
   function getLocalTime(instant = getNow()) {
-    // On Hermes, Date keeps the time zone of app launch. A new DateTimeFormat asks the system.
-    const options = { ...LOCAL_TIME_OPTIONS, timeZone: getTimeZone() };
-    const parts = new Intl.DateTimeFormat("en-US", options).formatToParts(instant);
-    const { day, hour, minute, month, year } = Object.fromEntries(
-      parts.map(({ type, value }) => [type, value])
-    );
+    return createLocalTimeConverter()(instant);
+  }
 
-    return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  /** Returns a faster getLocalTime for many instants, which is fixed to the current time zone. */
+  function createLocalTimeConverter() {
+    // On Hermes, Date keeps the time zone of app launch. A new DateTimeFormat asks the system.
+    const format = new Intl.DateTimeFormat("en-US", {
+      ...LOCAL_TIME_OPTIONS,
+      timeZone: getTimeZone(),
+    });
+
+    return (instant) => {
+      const { day, hour, minute, month, year } = Object.fromEntries(
+        format.formatToParts(instant).map(({ type, value }) => [type, value])
+      );
+
+      return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+    };
   }
 
   /** The inverse of getLocalTime. */
@@ -35,6 +45,7 @@ export function createClock({ getNow = () => new Date(), getTimeZone = () => und
   }
 
   return {
+    createLocalTimeConverter,
     getInstant,
     getLocalTime,
     getNow,

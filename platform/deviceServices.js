@@ -3,15 +3,19 @@ import { createReminderScheduler } from "../notifications/reminderScheduler";
 import { createReminderTray } from "../notifications/reminderTray";
 import { appearance } from "./appearance";
 import { appLifecycle } from "./appLifecycle";
+import { authentication } from "./authentication";
+import { backupStorage } from "./backupStorage";
 import { createClock } from "./clock";
 import DateTimePicker from "./DateTimePicker";
+import { filePicker } from "./filePicker";
 import { haptics } from "./haptics";
 import { links } from "./links";
 import { localization } from "./localization";
 import { onboardingFlag } from "./onboardingFlag";
+import { screenPrivacy } from "./screenPrivacy";
 import { sharing } from "./sharing";
 import { splashScreen } from "./splashScreen";
-import { openConnection } from "./sqlite";
+import { databaseFiles, openConnection } from "./sqlite";
 import { wakeLock } from "./wakeLock";
 
 /** Returns the phone's implementation of every service that an entry point hands in. */
@@ -21,9 +25,13 @@ export function createDeviceServices() {
   return {
     appearance,
     appLifecycle,
+    authentication,
+    backupStorage,
     clock,
     createId: randomUUID,
+    databaseFiles,
     DateTimePicker,
+    filePicker,
     haptics,
     links,
     localization,
@@ -31,6 +39,7 @@ export function createDeviceServices() {
     openConnection,
     reminderScheduler: createReminderScheduler(clock),
     reminderTray: createReminderTray(clock),
+    screenPrivacy,
     sharing,
     splashScreen,
     wakeLock,

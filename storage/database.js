@@ -27,7 +27,19 @@ export function createDatabase(openConnection) {
     });
   }
 
-  return { open, runExclusive };
+  function close() {
+    return mutex.runExclusive(async () => {
+      await connection?.closeAsync();
+      connection = null;
+    });
+  }
+
+  return { close, open, runExclusive };
+}
+
+// expo-sqlite does not expose result codes, so SQLITE_CORRUPT and SQLITE_NOTADB are told by text.
+export function isCorruptionError(error) {
+  return /disk image is malformed|malformed database schema|not a database/.test(error.message);
 }
 
 async function openMigratedConnection(openConnection) {

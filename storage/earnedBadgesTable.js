@@ -1,4 +1,4 @@
-import { selectRows, upsertRows } from "./sqlStatements";
+import { deleteRows, selectRows, upsertRows } from "./sqlStatements";
 
 const TABLE = {
   columns: ["badgeId", "earnedAt", "earnedOnDate"],
@@ -8,6 +8,10 @@ const TABLE = {
 
 export function readEarnedBadges(connection) {
   return selectRows(connection, TABLE, "rowid");
+}
+
+export function deleteEarnedBadges(connection, badgeIds) {
+  return deleteRows(connection, TABLE, badgeIds);
 }
 
 export function writeEarnedBadges(connection, earnedBadges) {

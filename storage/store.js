@@ -6,8 +6,10 @@ export function createAppStore({ currentTime, locale, today }) {
   return createStore(() => ({
     ...createEmptyUserData(today),
     currentTime,
+    importFile: null,
     loadStatus: "loading",
     locale,
+    lockStatus: "unlocked",
     today,
   }));
 }

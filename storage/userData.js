@@ -2,6 +2,7 @@ import { DEFAULT_SETTINGS } from "../constants/defaultSettings";
 import { includeBuiltInTags } from "../utils/tags";
 import { readCheckIns } from "./checkInsTable";
 import { readEarnedBadges } from "./earnedBadgesTable";
+import { readLastImport } from "./lastImportTable";
 import { readSettings } from "./settingsTable";
 import { readTags } from "./tagsTable";
 import { readWeightEntries } from "./weightEntriesTable";
@@ -11,6 +12,7 @@ export function createEmptyUserData(today) {
   return {
     checkIns: [],
     earnedBadges: [],
+    lastImport: null,
     settings: { ...DEFAULT_SETTINGS, firstLaunchDate: today },
     tags: includeBuiltInTags([]),
     weightEntries: [],
@@ -32,6 +34,7 @@ export async function readUserData(connection, today) {
   return {
     checkIns: await readCheckIns(connection),
     earnedBadges: await readEarnedBadges(connection),
+    lastImport: await readLastImport(connection),
     settings: (await readSettings(connection)) ?? createEmptyUserData(today).settings,
     tags: await readTags(connection),
     weightEntries: await readWeightEntries(connection),

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { createFakeBackupStorage } from "../dev/fakes/fakeBackupStorage";
 import { createFakeReminderScheduler } from "../dev/fakes/fakeReminderScheduler";
 import { createFakeReminderTray } from "../dev/fakes/fakeReminderTray";
 import { createClock } from "../platform/clock";
@@ -30,11 +31,18 @@ export function createFakeDevice({
   return {
     appearance: { setMode: jest.fn(), setWindowBackground: jest.fn(async () => {}) },
     appLifecycle: createFakeLifecycle(),
+    authentication: { authenticate: jest.fn(async () => "granted") },
+    backupStorage: createFakeBackupStorage(),
     clock: createSettableClock(now, timeZone),
     connection,
     createId: randomUUID,
+    databaseFiles: {
+      deleteQuarantined: jest.fn(async () => {}),
+      quarantine: jest.fn(async () => {}),
+    },
     DateTimePicker: FakeDateTimePicker,
     diagnostics: createFakeDiagnostics(),
+    filePicker: { pickFile: jest.fn(async () => null) },
     haptics: { play: jest.fn(async () => {}) },
     links: { openSystemSettings: jest.fn(async () => {}), openUrl: jest.fn(async () => {}) },
     localization: { getLocale: jest.fn(() => ({ ...DEFAULT_LOCALE, ...locale })) },
@@ -42,7 +50,8 @@ export function createFakeDevice({
     openConnection: jest.fn(async () => connection),
     reminderScheduler: createFakeReminderScheduler(notificationPermission),
     reminderTray: createFakeReminderTray(),
-    sharing: createFakeSharing(),
+    screenPrivacy: { setEnabled: jest.fn(async () => {}) },
+    sharing: { ...createFakeSharing(), sharePdf: jest.fn(async () => {}) },
     splashScreen: { hide: jest.fn(), preventAutoHide: jest.fn() },
     wakeLock: { acquire: jest.fn(async () => {}), release: jest.fn(async () => {}) },
   };

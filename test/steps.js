@@ -5,6 +5,7 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Switch } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { createMemoryFile } from "../dev/fakes/fakeBackupStorage";
 import { advanceTime, CHART_PLOT_WIDTH, waitUntilIdle } from "./rendering";
 
 export function getButton(name) {
@@ -18,6 +19,17 @@ export function queryButton(name) {
 export async function pressButton(name) {
   fireEvent.press(getButton(name));
   await waitUntilIdle();
+}
+
+/** Presses buttonName, and answers the file picker with content: a string or a Uint8Array. */
+export async function chooseFile(
+  { filePicker },
+  fileName,
+  content,
+  buttonName = "Restore or import"
+) {
+  filePicker.pickFile.mockResolvedValueOnce(createMemoryFile(fileName, content));
+  await pressButton(buttonName);
 }
 
 export async function openTab(name) {

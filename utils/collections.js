@@ -26,6 +26,14 @@ export function upsertItems(items, newItems, keyName) {
   return [...indexItems([...items, ...newItems], keyName).values()];
 }
 
+/** Returns the first of the items with the highest getScore(item), or undefined without items. */
+export function findMaxItem(items, getScore) {
+  const scores = items.map(getScore);
+  const maxScore = scores.reduce((first, second) => Math.max(first, second), -Infinity);
+
+  return items[scores.indexOf(maxScore)];
+}
+
 /** Splits items into arrays of chunkSize; the last one may be shorter. */
 export function splitIntoChunks(items, chunkSize) {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>

@@ -2,10 +2,11 @@
 // Arithmetic runs in UTC, where every day has 24 hours.
 
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const DATE_PATTERN = /^(19|2\d)\d{2}-\d{2}-\d{2}$/;
 
 export const DAYS_PER_WEEK = 7;
 
+/** Returns whether value is a real date in the years 1900 to 2999. */
 export function isValidDate(value) {
   return (
     DATE_PATTERN.test(value) &&

@@ -3,6 +3,9 @@ import { MAX_TAG_NAME_LENGTH } from "../constants/limits";
 import { indexItems, upsertItems } from "./collections";
 import { foldText } from "./textFolding";
 
+/** Separates the tags of a day in a spreadsheet, and so cannot be part of a name. */
+export const TAG_SEPARATOR = "|";
+
 const DEFAULT_TAGS = BUILT_IN_TAGS.map(({ id, name }) => ({ id, isHidden: false, name }));
 const BUILT_IN_TAGS_BY_ID = indexItems(BUILT_IN_TAGS, "id");
 
@@ -26,6 +29,10 @@ export function parseTagName(text, tags, tagId) {
 
   if (name.length > MAX_TAG_NAME_LENGTH) {
     return { errorMessage: `Use at most ${MAX_TAG_NAME_LENGTH} characters.` };
+  }
+
+  if (name.includes(TAG_SEPARATOR)) {
+    return { errorMessage: `A name can’t contain “${TAG_SEPARATOR}”.` };
   }
 
   if (duplicate) {

@@ -5,6 +5,8 @@ import { sliceWeek } from "./weekSummary";
 
 const MIN_INACTIVE_DAYS = 3;
 const WEEK_PROMPT_DAYS = 3;
+const MIN_CHECK_INS_FOR_EXPORT_PROMPT = 30;
+const EXPORT_PROMPT_INTERVAL_DAYS = 90;
 
 /** In priority order. */
 const PROMPT_RULES = [
@@ -12,6 +14,7 @@ const PROMPT_RULES = [
   { name: "inactivity", isDue: isInactivityPromptDue },
   { name: "yesterday", isDue: isYesterdayPromptDue },
   { name: "week", isDue: isWeekPromptDue },
+  { name: "export", isDue: isExportPromptDue },
 ];
 
 /**
@@ -47,6 +50,15 @@ function isWeekPromptDue({ checkIns, locale, settings, today }) {
     countDaysBetween(startDate, today) < WEEK_PROMPT_DAYS &&
     (settings.weekPromptDismissedOn === null || settings.weekPromptDismissedOn < startDate) &&
     sliceWeek(checkIns, addDays(startDate, -DAYS_PER_WEEK)).length > 0
+  );
+}
+
+function isExportPromptDue({ checkIns, settings, today }) {
+  return (
+    checkIns.length >= MIN_CHECK_INS_FOR_EXPORT_PROMPT &&
+    [settings.lastExportStartedOn, settings.exportPromptDismissedOn].every(
+      (date) => date === null || countDaysBetween(date, today) >= EXPORT_PROMPT_INTERVAL_DAYS
+    )
   );
 }
 

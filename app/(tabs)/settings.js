@@ -1,9 +1,14 @@
-import { AppearanceRow, ReminderSettings, WeightSettings } from "../../components/settings";
-import { LinkRow, ListGroup, ListRow, Screen, SwitchRow, TitleBar } from "../../components/ui";
+import {
+  AppearanceRow,
+  DataSettings,
+  ReminderSettings,
+  WeightSettings,
+} from "../../components/settings";
+import { LinkRow, ListGroup, Screen, SwitchRow, TitleBar } from "../../components/ui";
 import { useSettingsViewModel } from "../../hooks/settings/useSettingsViewModel";
 
 export default function SettingsRoute() {
-  const { appearance, exportBackup, reminder, streaks, weight } = useSettingsViewModel();
+  const { appearance, appLock, data, reminder, streaks, weight } = useSettingsViewModel();
 
   return (
     <Screen isTab>
@@ -22,11 +27,15 @@ export default function SettingsRoute() {
       <WeightSettings weight={weight} />
       <ListGroup title="App">
         <AppearanceRow appearance={appearance} />
+        <SwitchRow
+          icon="lock"
+          isOn={appLock.isEnabled}
+          onChange={appLock.setEnabled}
+          subtitle="Uses your face, fingerprint or passcode"
+          title="App lock"
+        />
       </ListGroup>
-      <ListGroup title="Your data">
-        <ListRow icon="share" onPress={exportBackup} title="Export data" />
-        <LinkRow href="/delete-data" icon="trash" isDestructive title="Delete all data" />
-      </ListGroup>
+      <DataSettings data={data} />
       <ListGroup title="Help">
         <LinkRow href="/support" icon="support" title="Find support" />
         <LinkRow href="/about" icon="info" title="About" />

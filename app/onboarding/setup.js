@@ -4,12 +4,17 @@ import { Button, Screen, ThemedText, TitleBar, usePopRoute } from "../../compone
 import { useOnboardingViewModel } from "../../hooks/useOnboardingViewModel";
 
 export default function SetupRoute() {
-  const { reminder, setWeightUnit, start, weightUnit } = useOnboardingViewModel();
+  const { pickImportFile, reminder, setWeightUnit, start, weightUnit } = useOnboardingViewModel();
   const popRoute = usePopRoute();
 
   return (
     <Screen
-      footer={<Button label="Start" onPress={start} />}
+      footer={
+        <>
+          <Button label="Start" onPress={start} />
+          <Button label="Restore from a backup" onPress={pickImportFile} variant="plain" />
+        </>
+      }
       footnote="No account. Lovage never sends your data anywhere."
     >
       <TitleBar onBack={popRoute} title="Make it yours" />

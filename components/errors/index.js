@@ -1,2 +1,3 @@
 export { default as ErrorBoundary } from "./ErrorBoundary";
 export { default as ErrorScreen } from "./ErrorScreen";
+export { default as RecoveryScreen } from "./RecoveryScreen";

@@ -8,7 +8,7 @@ const SHEET_OPTIONS = {
 };
 
 /** Declares every route. When a guard turns false, its routes leave the history. */
-export default function RootStack({ isOnboardingDone, isWeightEnabled }) {
+export default function RootStack({ hasImportFile, isOnboardingDone, isWeightEnabled }) {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isOnboardingDone}>
@@ -18,10 +18,13 @@ export default function RootStack({ isOnboardingDone, isWeightEnabled }) {
         <Stack.Screen name="celebration" options={SHEET_OPTIONS} />
         <Stack.Screen name="clear-today" options={SHEET_OPTIONS} />
         <Stack.Screen name="day/[date]" options={SHEET_OPTIONS} />
+        <Stack.Screen name="undo-import" options={SHEET_OPTIONS} />
         <Stack.Screen name="delete-data" options={MODAL_OPTIONS} />
         <Stack.Screen name="tags/edit" options={MODAL_OPTIONS} />
         <Stack.Screen name="breathe" options={{ animation: "fade" }} />
         <Stack.Screen name="about" />
+        <Stack.Screen name="backups" />
+        <Stack.Screen name="export" />
         <Stack.Screen name="privacy" />
         <Stack.Screen name="support" />
         <Stack.Screen name="tags/index" />
@@ -33,6 +36,9 @@ export default function RootStack({ isOnboardingDone, isWeightEnabled }) {
       </Stack.Protected>
       <Stack.Protected guard={!isOnboardingDone}>
         <Stack.Screen name="onboarding" options={{ animation: "fade" }} />
+      </Stack.Protected>
+      <Stack.Protected guard={hasImportFile}>
+        <Stack.Screen name="import" />
       </Stack.Protected>
     </Stack>
   );

@@ -1,7 +1,5 @@
-import { StyleSheet, View } from "react-native";
 import { WEIGHT_UNIT_OPTIONS } from "../../constants/weight";
-import { SPACING } from "../../design";
-import { ListGroup, ListRow, SegmentedControl } from "../ui";
+import { ChoiceRow, ListGroup } from "../ui";
 
 const OPTIONS = [{ label: "Skip", value: null }, ...WEIGHT_UNIT_OPTIONS];
 
@@ -9,18 +7,15 @@ const OPTIONS = [{ label: "Skip", value: null }, ...WEIGHT_UNIT_OPTIONS];
 export default function WeightUnitChoice({ onChange, unit }) {
   return (
     <ListGroup>
-      <View style={styles.content}>
-        <ListRow
-          icon="weight"
-          subtitle="Skip this if weighing doesn’t help you"
-          title="Weight log"
-        />
-        <SegmentedControl label="Weight unit" onChange={onChange} options={OPTIONS} value={unit} />
-      </View>
+      <ChoiceRow
+        icon="weight"
+        label="Weight unit"
+        onChange={onChange}
+        options={OPTIONS}
+        subtitle="Skip this if weighing doesn’t help you"
+        title="Weight log"
+        value={unit}
+      />
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.md },
-});

@@ -1,9 +1,11 @@
+import ExportPrompt from "./ExportPrompt";
 import InactivityPrompt from "./InactivityPrompt";
 import MoveToYesterdayPrompt from "./MoveToYesterdayPrompt";
 import WeekPrompt from "./WeekPrompt";
 import YesterdayPrompt from "./YesterdayPrompt";
 
 const PROMPT_COMPONENTS = {
+  export: ExportPrompt,
   inactivity: InactivityPrompt,
   moveToYesterday: MoveToYesterdayPrompt,
   week: WeekPrompt,

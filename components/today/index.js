@@ -1,5 +1,4 @@
 export { default as BreatheButton } from "./BreatheButton";
-export { default as ClearTodayConfirmation } from "./ClearTodayConfirmation";
 export { default as NextBadgeCard } from "./NextBadgeCard";
 export { default as OutcomeMessage } from "./OutcomeMessage";
 export { default as ReflectionCard } from "./ReflectionCard";

@@ -9,7 +9,7 @@ import { useLayoutMode } from "./useLayoutMode";
 /** Chooses one of options, each { label, value }. label names the group for screen readers. */
 export default function SegmentedControl({ label, onChange, options, value }) {
   const styles = useStyles();
-  const { isLargeText } = useLayoutMode();
+  const { isCompact, isLargeText } = useLayoutMode();
 
   return (
     <View aria-label={label} role="radiogroup" style={styles.track}>
@@ -22,7 +22,7 @@ export default function SegmentedControl({ label, onChange, options, value }) {
             key={option.label}
             onPress={() => onChange(option.value)}
             role="radio"
-            style={selectStyles(styles, "segment", { equalWidth: !isLargeText })}
+            style={selectStyles(styles, "segment", { equalWidth: !isLargeText && !isCompact })}
           >
             <View style={selectStyles(styles, "indicator", { selected: isSelected })}>
               <ThemedText color={isSelected ? "text" : "secondaryText"} isCentered variant="label">

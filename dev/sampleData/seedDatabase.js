@@ -24,6 +24,7 @@ export async function seedDatabase(connection, scenario, today) {
   await writeCheckIns(connection, checkIns);
   await writeWeightEntries(connection, generateWeightEntries(today, scenario.weights));
   const settings = await writeSettings(connection, emptyUserData.settings, {
+    lastExportStartedOn: checkIns.at(-10)?.date ?? null,
     onboardingDone: true,
     ...scenario.settings,
   });

@@ -16,6 +16,21 @@ export function selectSegment(name) {
   return (page) => page.getByRole("radio", { exact: true, name }).last().click();
 }
 
+/** Presses the button that opens the file picker, and chooses a file with content. */
+export function chooseFile(buttonName, fileName, content) {
+  return async (page) => {
+    const fileChooserPromise = page.waitForEvent("filechooser");
+    await getButton(page, buttonName).click();
+    await (
+      await fileChooserPromise
+    ).setFiles({
+      buffer: Buffer.from(content),
+      mimeType: "application/octet-stream",
+      name: fileName,
+    });
+  };
+}
+
 export function toggleChip(name) {
   return (page) => page.getByRole("checkbox", { exact: true, name }).last().click();
 }

@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { useEffect, useEffectEvent } from "react";
+import { waitUntilUnlocked } from "../../actions/appLock";
 import { refreshLocalTime } from "../../actions/deviceState";
 import { recordFailure } from "../../actions/failures";
 import { isReplayedResponse, markResponseHandled } from "../../actions/reminderResponses";
@@ -32,6 +33,8 @@ export function useReminderResponses() {
   }
 
   const handleResponse = useEffectEvent(async (response) => {
+    await waitUntilUnlocked(services);
+
     if (isReplayedResponse(services, response)) {
       return;
     }

@@ -1,7 +1,7 @@
-import { shareBackup } from "../../actions/exports";
 import { useReminderSettings } from "../reminders/useReminderSettings";
+import { useAppLockSetting } from "./useAppLockSetting";
+import { useDataSettings } from "./useDataSettings";
 import { useSettingState } from "./useSettingState";
-import { useShareAction } from "./useShareAction";
 
 export function useSettingsViewModel() {
   const [appearanceMode, setAppearanceMode] = useSettingState("appearance");
@@ -11,7 +11,8 @@ export function useSettingsViewModel() {
 
   return {
     appearance: { mode: appearanceMode, setMode: setAppearanceMode },
-    exportBackup: useShareAction(shareBackup),
+    appLock: useAppLockSetting(),
+    data: useDataSettings(),
     reminder: useReminderSettings(),
     streaks: { areShown: showsStreaks, setShown: setShowsStreaks },
     weight: {

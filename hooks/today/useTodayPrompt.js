@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { moveCheckInToPreviousDate } from "../../actions/checkIns";
+import { shareBackup } from "../../actions/exports";
 import { updateSettings } from "../../actions/settings";
 import { useServices } from "../../context/services";
 import { useShowToast } from "../../context/toast";
@@ -7,6 +8,7 @@ import { addDays } from "../../utils/localDates";
 import { selectTodayPrompt } from "../../utils/todayPrompts";
 import { useCheckInAction } from "../checkIn/useCheckInAction";
 import { useSaveOutcome } from "../checkIn/useSaveOutcome";
+import { useShareAction } from "../settings/useShareAction";
 import { useSaveAction } from "../useAction";
 import { useAppStore, useToday } from "../useAppStore";
 
@@ -19,6 +21,7 @@ export function useTodayPrompt({ checkIn, noteDraft }) {
   const showToast = useShowToast();
   const saveOutcome = useSaveOutcome();
   const runMoveCheckIn = useCheckInAction(moveCheckInToPreviousDate);
+  const exportBackup = useShareAction(shareBackup);
   const runUpdateSettings = useSaveAction(updateSettings);
 
   async function moveToYesterday() {
@@ -44,6 +47,10 @@ export function useTodayPrompt({ checkIn, noteDraft }) {
   }
 
   const handlersByName = {
+    export: {
+      accept: exportBackup,
+      dismiss: () => runUpdateSettings({ exportPromptDismissedOn: today }),
+    },
     moveToYesterday: { accept: moveToYesterday, dismiss: dismissYesterdayPrompts },
     week: { accept: openWeek, dismiss: dismissWeekPrompt },
     yesterday: {

@@ -1,0 +1,99 @@
+import { serializeExport } from "../utils/exportFile";
+import { compareStrings } from "../utils/ordering";
+import { recordFailure } from "./failures";
+import { updateSettings } from "./settings";
+
+const RETAINED_BACKUP_COUNT = 7;
+const INSTALLATION_ID_LENGTH = 13;
+const BACKUP_NAME_PATTERN = /^lovage-(\d{4}-\d{2}-\d{2})(.*)\.json$/;
+
+/**
+ * Writes today's backup to internal storage and to the chosen directory, unless that is done or
+ * there is no data. A destination that fails is stored as backupFailure, and retried next time.
+ */
+export async function writeDailyBackup(services) {
+  const { clock, store } = services;
+  const state = store.getState();
+  const { checkIns, settings, today, weightEntries } = state;
+  const isDone = settings.lastBackupOn === today && settings.backupFailure === null;
+
+  if (isDone || checkIns.length + weightEntries.length === 0) {
+    return;
+  }
+
+  const text = serializeExport(state, clock.getTimestamp());
+  let backupFailure = null;
+
+  for (const destination of listDestinations(services, settings)) {
+    try {
+      await writeAndPrune(destination, today, text);
+    } catch (error) {
+      recordFailure(services, "backup-failed", error);
+      backupFailure ??= destination.kind;
+    }
+  }
+
+  // All data may have been deleted in the meantime.
+  if (store.getState().settings.onboardingDone) {
+    await updateSettings(services, { backupFailure, lastBackupOn: today });
+  }
+}
+
+/** Resolves to the backup files in internal storage, each with its date, newest first. */
+export function listInternalBackups({ backupStorage }) {
+  return listBackups(backupStorage.internalDirectory, "");
+}
+
+export async function chooseBackupDirectory(services) {
+  const backupDirectoryUri = await services.backupStorage.pickDirectory();
+
+  if (backupDirectoryUri) {
+    const installationId =
+      services.store.getState().settings.installationId ??
+      services.createId().slice(0, INSTALLATION_ID_LENGTH);
+    await updateSettings(services, { backupDirectoryUri, installationId, lastBackupOn: null });
+    await writeDailyBackup(services);
+  }
+}
+
+export async function removeBackupDirectory(services) {
+  await updateSettings(services, { backupDirectoryUri: null });
+  await writeDailyBackup(services);
+}
+
+// Installations can share a chosen directory, so file names there end with the installation's id.
+function listDestinations({ backupStorage }, { backupDirectoryUri, installationId }) {
+  const destinations = [
+    { directory: backupStorage.internalDirectory, kind: "internal", suffix: "" },
+  ];
+
+  if (backupDirectoryUri) {
+    destinations.push({
+      directory: backupStorage.openDirectory(backupDirectoryUri),
+      kind: "external",
+      suffix: `-${installationId}`,
+    });
+  }
+
+  return destinations;
+}
+
+// A write is not atomic, so old backups are pruned only after the new one is complete.
+async function writeAndPrune({ directory, suffix }, date, text) {
+  await directory.writeFile(`lovage-${date}${suffix}.json`, text);
+  const otherBackups = (await listBackups(directory, suffix)).filter((file) => file.date !== date);
+
+  for (const { name } of otherBackups.slice(RETAINED_BACKUP_COUNT - 1)) {
+    await directory.deleteFile(name);
+  }
+}
+
+async function listBackups(directory, suffix) {
+  return (await directory.listFiles())
+    .flatMap((file) => {
+      const [, date, fileSuffix] = BACKUP_NAME_PATTERN.exec(file.name) ?? [];
+
+      return fileSuffix === suffix ? [{ ...file, date }] : [];
+    })
+    .sort((first, second) => compareStrings(second.date, first.date));
+}

@@ -1,0 +1,4 @@
+/** `?authentication=denied` or `=unavailable` sets the result of every prompt. */
+export function createStandIn({ authentication = "granted" }) {
+  return { authenticate: async () => authentication };
+}

@@ -1,0 +1,5 @@
+import { createFakeBackupStorage } from "../fakes/fakeBackupStorage";
+
+export function createStandIn() {
+  return createFakeBackupStorage();
+}

@@ -1,0 +1,4 @@
+/** A browser has no app switcher. */
+export function createStandIn() {
+  return { setEnabled: async () => {} };
+}

@@ -1,0 +1,26 @@
+import { useEffect } from "react";
+import { writeDailyBackup } from "../../actions/backups";
+import { runBestEffort } from "../../actions/failures";
+import { useServices } from "../../context/services";
+import { useAppStore, useToday } from "../useAppStore";
+
+// Keeps the backup out of the way of the first render and the first tap's animation.
+const BACKUP_DELAY_MS = 3000;
+
+/** Requests the daily backup after launch, on each new date, and when the first data is saved. */
+export function useDailyBackup() {
+  const services = useServices();
+  const today = useToday();
+  const hasData = useAppStore(
+    ({ checkIns, weightEntries }) => checkIns.length + weightEntries.length > 0
+  );
+
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => runBestEffort(services, "backup-failed", () => writeDailyBackup(services)),
+      BACKUP_DELAY_MS
+    );
+
+    return () => clearTimeout(timeoutId);
+  }, [hasData, services, today]);
+}

@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import { useEffect, useState } from "react";
+import { useShowToast } from "../../context/toast";
+
+/** After finish(), leaves the import screen: back to where it was opened, or else to Today. */
+export function useImportCompletion() {
+  const showToast = useShowToast();
+  const [isFinished, setIsFinished] = useState(false);
+
+  useEffect(() => {
+    if (!isFinished) {
+      return;
+    }
+
+    // An import during onboarding finishes it, which removes the route under this one.
+    if (router.canGoBack()) {
+      router.back();
+    } else {
+      router.replace("/");
+    }
+  }, [isFinished]);
+
+  function finish() {
+    showToast({ message: "Your history is here" });
+    setIsFinished(true);
+  }
+
+  return { finish, isFinished };
+}

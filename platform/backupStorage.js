@@ -1,0 +1,54 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
+import { describeFile } from "./filePicker";
+
+export const backupStorage = {
+  // Only Android keeps a picked directory writable after a restart.
+  canPickDirectory: Platform.OS === "android",
+
+  internalDirectory: {
+    ...createBackupDirectory(getInternalDirectory),
+    deleteAllFiles: async () => getInternalDirectory().delete(),
+  },
+
+  openDirectory: (uri) => createBackupDirectory(() => new Directory(uri)),
+
+  /** Resolves to the URI of the chosen directory, or null. The picker rejects when cancelled. */
+  pickDirectory: () =>
+    Directory.pickDirectoryAsync().then(
+      ({ uri }) => uri,
+      () => null
+    ),
+};
+
+function getInternalDirectory() {
+  const directory = new Directory(Paths.document, "backups");
+  directory.create({ idempotent: true });
+
+  return directory;
+}
+
+// A picked directory has content URIs, which cannot be joined with a name: files are listed.
+function createBackupDirectory(getDirectory) {
+  function listEntries() {
+    return getDirectory()
+      .list()
+      .filter((entry) => entry instanceof File);
+  }
+
+  function deleteEntry(name) {
+    listEntries()
+      .find((file) => file.name === name)
+      ?.delete();
+  }
+
+  return {
+    deleteFile: async (name) => deleteEntry(name),
+    listFiles: async () => listEntries().map(describeFile),
+
+    async writeFile(name, text) {
+      deleteEntry(name);
+      getDirectory().createFile(name, "application/json").write(text);
+    },
+  };
+}

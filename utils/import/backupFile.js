@@ -1,0 +1,111 @@
+import { safeParse } from "valibot";
+import { EXPORT_APP_ID, EXPORT_FORMAT_VERSION } from "../../constants/exportFormat";
+import { includeBuiltInTags } from "../tags";
+import { BackupSchema } from "./backupSchema";
+import { COLLECTIONS } from "./changeSets";
+import { assertRowCountWithinLimit, ImportError, quoteValue } from "./ImportError";
+
+const RECORD_LABELS = {
+  checkIns: "Check-in",
+  earnedBadges: "Badge",
+  tags: "Tag",
+  weightEntries: "Weight",
+};
+
+/** Validates the whole text of a backup and returns its importData. Throws ImportError. */
+export function parseBackupFile(text) {
+  const json = parseJson(text);
+  assertSupportedFormat(json);
+  assertRowCountWithinLimit(countRecords(json));
+
+  const { issues, output, success } = safeParse(BackupSchema, json, { abortEarly: true });
+
+  if (!success) {
+    throw new ImportError(describeIssue(issues[0]));
+  }
+
+  assertUniqueKeys(output);
+  assertKnownTagIds(output);
+
+  return output;
+}
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new ImportError("It is incomplete or damaged. Try exporting or downloading it again.");
+  }
+}
+
+function assertSupportedFormat(json) {
+  if (Object.keys(json).length === 0) {
+    throw new ImportError("It is empty, so it isn’t a Lovage backup.");
+  }
+
+  if (json.app !== EXPORT_APP_ID) {
+    throw new ImportError(
+      "It isn’t a Lovage backup. To bring your history from another app, export it there as CSV."
+    );
+  }
+
+  if (json.formatVersion > EXPORT_FORMAT_VERSION) {
+    throw new ImportError(
+      "It was made by a newer version of Lovage. Update the app, then try again."
+    );
+  }
+
+  if (json.formatVersion !== EXPORT_FORMAT_VERSION) {
+    throw new ImportError(describeInvalidField("The backup", "formatVersion", json.formatVersion));
+  }
+}
+
+function countRecords(json) {
+  return Object.values(json).reduce(
+    (sum, value) => sum + (Array.isArray(value) ? value.length : 0),
+    0
+  );
+}
+
+function describeIssue({ input, path }) {
+  const keys = path.map(({ key }) => key);
+  const [collectionName, index, fieldName = "value"] = keys;
+
+  if (typeof index === "number") {
+    return describeInvalidField(`${RECORD_LABELS[collectionName]} ${index + 1}`, fieldName, input);
+  }
+
+  return describeInvalidField("The backup", keys.at(-1), input);
+}
+
+function describeInvalidField(subject, fieldName, value) {
+  return value === undefined
+    ? `${subject} has no ${fieldName}.`
+    : `${subject} has an invalid ${fieldName}: ${quoteValue(value)}.`;
+}
+
+function assertUniqueKeys(importData) {
+  for (const [name, { keyName }] of Object.entries(COLLECTIONS)) {
+    const seenKeys = new Set();
+
+    for (const { [keyName]: key } of importData[name]) {
+      if (seenKeys.has(key)) {
+        throw new ImportError(`${RECORD_LABELS[name]} ${quoteValue(key)} appears more than once.`);
+      }
+
+      seenKeys.add(key);
+    }
+  }
+}
+
+function assertKnownTagIds({ checkIns, tags }) {
+  const knownIds = new Set(includeBuiltInTags(tags).map(({ id }) => id));
+
+  checkIns.forEach(({ tagIds }, index) => {
+    const unknownId = tagIds.find((id) => !knownIds.has(id));
+
+    if (unknownId) {
+      throw new ImportError(describeInvalidField(`Check-in ${index + 1}`, "tag", unknownId));
+    }
+  });
+}

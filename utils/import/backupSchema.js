@@ -1,0 +1,89 @@
+import * as v from "valibot";
+import { MAX_NOTE_LENGTH, MAX_TAG_NAME_LENGTH } from "../../constants/limits";
+import { OUTCOMES } from "../../constants/outcomes";
+import { WEIGHT_LIMITS, WEIGHT_UNITS } from "../../constants/weight";
+import { isValidDate } from "../localDates";
+import { normalizeNote } from "../notes";
+import { normalizeTagName } from "../tags";
+import { convertToKg } from "../weightUnits";
+
+const DateSchema = v.pipe(v.string(), v.check(isValidDate));
+const IdSchema = v.pipe(v.string(), v.regex(/^[ -~]{1,100}$/));
+const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
+
+const CheckInSchema = v.object({
+  date: DateSchema,
+  outcome: v.picklist(OUTCOMES),
+  note: v.nullish(
+    v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH), v.transform(normalizeNote)),
+    null
+  ),
+  tagIds: v.pipe(
+    createListSchema(IdSchema),
+    v.transform((ids) => [...new Set(ids)])
+  ),
+  createdAt: TimestampSchema,
+  updatedAt: TimestampSchema,
+});
+
+const TagSchema = v.object({
+  id: IdSchema,
+  name: v.pipe(
+    v.string(),
+    v.transform(normalizeTagName),
+    v.nonEmpty(),
+    v.maxLength(MAX_TAG_NAME_LENGTH)
+  ),
+  isHidden: v.optional(v.boolean(), false),
+});
+
+const WeightEntrySchema = v.object({
+  id: IdSchema,
+  date: DateSchema,
+  valueKg: v.pipe(
+    v.number(),
+    v.minValue(convertToKg(WEIGHT_LIMITS.lb.min, "lb")),
+    v.maxValue(convertToKg(WEIGHT_LIMITS.lb.max, "lb"))
+  ),
+  createdAt: TimestampSchema,
+});
+
+const EarnedBadgeSchema = v.object({
+  badgeId: IdSchema,
+  earnedAt: TimestampSchema,
+  earnedOnDate: DateSchema,
+});
+
+/** One entry per key of PORTABLE_SETTINGS. */
+const SettingsSchema = v.partial(
+  v.object({
+    appearance: v.picklist(["system", "light", "dark"]),
+    appLockEnabled: v.boolean(),
+    diagnosticsEnabled: v.boolean(),
+    exportPromptDismissedOn: v.nullable(DateSchema),
+    firstLaunchDate: DateSchema,
+    lastExportStartedOn: v.nullable(DateSchema),
+    onboardingDone: v.boolean(),
+    reminderEnabled: v.boolean(),
+    reminderTime: v.pipe(v.string(), v.isoTime()),
+    showStreaks: v.boolean(),
+    weekPromptDismissedOn: v.nullable(DateSchema),
+    weightEnabled: v.boolean(),
+    weightUnit: v.picklist(WEIGHT_UNITS),
+    yesterdayPromptDismissedOn: v.nullable(DateSchema),
+  })
+);
+
+/** The data of an export. Its output is the `importData` that planImport takes. */
+export const BackupSchema = v.object({
+  checkIns: v.array(CheckInSchema),
+  tags: createListSchema(TagSchema),
+  weightEntries: createListSchema(WeightEntrySchema),
+  earnedBadges: createListSchema(EarnedBadgeSchema),
+  maxStreakLength: v.optional(v.pipe(v.number(), v.safeInteger(), v.minValue(0)), 0),
+  settings: v.optional(SettingsSchema, {}),
+});
+
+function createListSchema(itemSchema) {
+  return v.optional(v.array(itemSchema), []);
+}
