@@ -17,7 +17,12 @@ export default function Screen({ children, footer, footnote, hasTextInput = fals
       <>
         {children}
         {footnote ? (
-          <ThemedText color="secondaryText" isCentered style={styles.footnote} variant="footnote">
+          <ThemedText
+            color="secondaryText"
+            isCentered
+            style={[styles.footnote, footer && styles.footnoteAboveFooter]}
+            variant="footnote"
+          >
             {footnote}
           </ThemedText>
         ) : null}
@@ -40,5 +45,6 @@ export default function Screen({ children, footer, footnote, hasTextInput = fals
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.sm, paddingBottom: SPACING.lg },
-  footnote: { marginBottom: -SPACING.md, marginTop: "auto" },
+  footnote: { marginTop: "auto" },
+  footnoteAboveFooter: { marginBottom: -SPACING.md },
 });

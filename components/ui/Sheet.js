@@ -40,7 +40,7 @@ export default function Sheet({ children }) {
           <View style={[styles.content, { paddingBottom }]}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>
-      <ToastHost bottomInset={insets.bottom} />
+      <ToastHost topInset={insets.top} />
     </View>
   );
 }
