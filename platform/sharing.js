@@ -11,17 +11,19 @@ const FILE_TYPES = {
 
 export const sharing = {
   async deleteSharedFiles() {
-    const directory = getSharedDirectory();
-
-    if (directory.exists) {
-      directory.delete();
+    // expo-print writes to "Print", where a failed or interrupted print leaves its file.
+    for (const directory of [getSharedDirectory(), new Directory(Paths.cache, "Print")]) {
+      if (directory.exists) {
+        directory.delete();
+      }
     }
   },
 
-  /** page is { height, margin, width } in points. Android takes the margin from @page instead. */
-  async sharePdf({ fileName, html, page: { height, margin, width } }) {
-    const margins = { bottom: margin, left: margin, right: margin, top: margin };
-    const printedFile = new File((await printToFileAsync({ height, html, margins, width })).uri);
+  /** page is { height, width } in whole points. It has no margins, so html sets its own. */
+  async sharePdf({ fileName, html, page: { height, width } }) {
+    // Without textZoom, Android's web view scales text by the system font size.
+    const { uri } = await printToFileAsync({ height, html, textZoom: 100, width });
+    const printedFile = new File(uri);
     const bytes = await printedFile.bytes();
     printedFile.delete();
 

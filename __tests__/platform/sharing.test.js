@@ -1,7 +1,9 @@
 import { File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { sharing } from "../../platform/sharing";
 
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const FILE_NAME = "lovage-2027-01-21.json";
@@ -30,6 +32,38 @@ test("deleteSharedFiles removes the file, and can be repeated", async () => {
   await sharing.deleteSharedFiles();
 
   expect(getSharedFile().exists).toBe(false);
+});
+
+describe("sharePdf", () => {
+  const PDF = { fileName: "summary.pdf", html: "<p>A</p>", page: { height: 842, width: 595 } };
+  let printedFile;
+
+  beforeEach(() => {
+    printedFile = new File(Paths.cache, "Print", "output.pdf");
+    printedFile.create({ intermediates: true, overwrite: true });
+    printedFile.write("%PDF");
+    printToFileAsync.mockResolvedValue({ uri: printedFile.uri });
+  });
+
+  test("prints at the page size, whatever the system font size", async () => {
+    await sharing.sharePdf(PDF);
+
+    expect(printToFileAsync).toHaveBeenCalledWith({ ...PDF.page, html: PDF.html, textZoom: 100 });
+  });
+
+  test("moves the printed file to fileName", async () => {
+    await sharing.sharePdf(PDF);
+
+    expect(getSharedFile().uri).toBe(new File(Paths.cache, "exports", "summary.pdf").uri);
+    expect(await getSharedFile().text()).toBe("%PDF");
+    expect(printedFile.exists).toBe(false);
+  });
+
+  test("deleteSharedFiles removes the file of an interrupted print", async () => {
+    await sharing.deleteSharedFiles();
+
+    expect(printedFile.exists).toBe(false);
+  });
 });
 
 function getSharedFile() {

@@ -26,6 +26,7 @@ export default function RootStack({ hasImportFile, isOnboardingDone, isWeightEna
         <Stack.Screen name="backups" />
         <Stack.Screen name="export" />
         <Stack.Screen name="privacy" />
+        <Stack.Screen name="summary" />
         <Stack.Screen name="support" />
         <Stack.Screen name="tags/index" />
         <Stack.Screen name="week" />
