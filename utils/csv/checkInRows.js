@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH, MAX_TAG_NAME_LENGTH } from "../../constants/limits";
 import { groupItems } from "../collections";
 import { ImportError, quoteValue } from "../import/ImportError";
 import { foldText } from "../textFolding";
-import { getCell } from "./csvTable";
+import { getCell, getUntrimmedCell } from "./csvTable";
 import { getValueKey } from "./outcomeValues";
 import { isEmptyCell, parseNoteCell, parseTagsCell, truncateText } from "./textCells";
 
@@ -49,13 +49,28 @@ export function convertCheckInRows(datedRows, table, { columns, outcomesByKey },
       .filter(({ note }) => note?.length > MAX_NOTE_LENGTH)
       .map(({ date, note }) => ({ date, length: note.length })),
     shortenedTagNames: tagNames.filter((name) => name.length > MAX_TAG_NAME_LENGTH),
-    skippedRows: rows
-      .filter(({ outcome }) => !outcome)
-      .map((row) => ({ ...row, skipReason: describeUnmappedRow(row) }))
-      .filter(({ skipReason }) => skipReason),
+    skippedRows: [
+      ...rows
+        .filter(({ outcome }) => !outcome)
+        .map((row) => ({ ...row, skipReason: describeUnmappedRow(row) }))
+        .filter(({ skipReason }) => skipReason),
+      ...rowGroups.flatMap(listSupersededNotes),
+    ],
     usedColumns:
       columns.outcome === null ? [] : [columns.outcome, columns.note, columns.tags, titleColumn],
   };
+}
+
+/** Returns a skipped row for each note that is lost because a later row has the same date. */
+function listSupersededNotes(rowGroup) {
+  const usedRow = rowGroup.at(-1);
+
+  return rowGroup
+    .filter(({ note }) => note && note !== usedRow.note)
+    .map(({ note, rowNumber }) => ({
+      rowNumber,
+      skipReason: `Row ${usedRow.rowNumber} is used for its date, so the note ${quoteValue(note)} is left out`,
+    }));
 }
 
 /** Returns null for a row that holds only a weight. */
@@ -75,7 +90,7 @@ function findDaylioTitleColumn({ columnNames }, noteColumn) {
 
 // Daylio splits a note into a title and a body, and writes line breaks as <br>.
 function readNote(row, noteColumn, titleColumn) {
-  const body = parseNoteCell(getCell(row, noteColumn));
+  const body = parseNoteCell(getUntrimmedCell(row, noteColumn));
 
   if (titleColumn === null) {
     return body;

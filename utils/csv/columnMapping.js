@@ -2,7 +2,7 @@ import { findMaxItem } from "../collections";
 import { getCell } from "./csvTable";
 import { listPlausibleOrders } from "./dateCells";
 import { listOutcomeValues } from "./outcomeValues";
-import { findWeightUnit } from "./weightCells";
+import { findPreambleWeightUnit, findWeightUnit } from "./weightCells";
 
 const SAMPLE_ROW_COUNT = 200;
 const MAX_OUTCOME_VALUES = 40;
@@ -33,18 +33,22 @@ export function suggestColumns(table) {
 
 /** Way of Life has one note column per habit, called "Notes (habit)". */
 export function suggestNoteColumn(table, outcomeColumn) {
-  const index = table.columnNames.indexOf(`Notes (${table.columnNames[outcomeColumn]})`);
+  const habitNoteName = `notes (${table.columnNames[outcomeColumn]})`.toLowerCase();
+  const index = table.columnNames.findIndex((name) => name.toLowerCase() === habitNoteName);
 
   return index === -1 ? findColumn(table, "note") : index;
 }
 
-/** Returns the index of the first column whose header suits role, or null. */
+/** Returns the index of the column whose header suits role best, or null. */
 export function findColumn({ columnNames, dateColumn }, role) {
-  const index = columnNames.findIndex(
-    (name, column) => column !== dateColumn && HEADER_PATTERNS[role].test(name)
+  const candidates = [...columnNames.keys()].filter(
+    (column) => column !== dateColumn && HEADER_PATTERNS[role].test(columnNames[column])
   );
 
-  return index === -1 ? null : index;
+  // The shortest name before any bracket wins: "Weight (kg)" over "Weight trend".
+  return (
+    findMaxItem(candidates, (column) => -columnNames[column].split(/ ?[([]/)[0].length) ?? null
+  );
 }
 
 /** Returns what the file says about the chosen columns, and so what remains to be asked. */
@@ -132,8 +136,8 @@ function findFileWeightUnit(table, weightColumn) {
     table.columnNames[weightColumn],
     getCell(firstRow, weightColumn),
     getCell(firstRow, findColumn(table, "unit")),
-    table.preambleRows.flatMap(({ cells }) => cells).join(" "),
   ];
+  const preambleText = table.preambleRows.flatMap(({ cells }) => cells).join(",");
 
-  return texts.map(findWeightUnit).find(Boolean) ?? null;
+  return texts.map(findWeightUnit).find(Boolean) ?? findPreambleWeightUnit(preambleText);
 }

@@ -34,5 +34,12 @@ function formatExactWeight(valueKg, unit) {
 
 // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
 function serializeRows(rows) {
-  return Papa.BYTE_ORDER_MARK + Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN });
+  return (
+    Papa.BYTE_ORDER_MARK +
+    Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN, quotes: hasOuterWhitespace })
+  );
+}
+
+function hasOuterWhitespace(text) {
+  return text !== text.trim();
 }

@@ -28,6 +28,7 @@ const UTC_ZONE_PATTERN = /^(z|utc|gmt|\+00:?00)$/;
 const FILLER_PATTERN =
   /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(at|of)\b|(?<=\d)(st|nd|rd|th|t)\b/g;
 const FIELD_SEPARATOR_PATTERN = /[\s,./\-‐–年月日]+/;
+const LEADING_YEAR_PATTERN = /^\d{4}/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})\b/;
 
 /** Parses the time that text ends with. Returns { index, isUtc, time: "HH:mm:ss" }, or null. */
@@ -61,6 +62,11 @@ export function parseDateCell(text) {
     return null;
   }
 
+  // The most common spelling needs none of the patterns below.
+  if (isValidDate(text)) {
+    return { datesByOrder: createUnambiguousReadings(text), isUtc: false, time: null };
+  }
+
   const { index, isUtc = false, time = null } = parseTimeCell(text) ?? {};
   const readings = Object.entries(listReadings(text.toLowerCase().slice(0, index))).filter(
     ([, date]) => date !== null
@@ -74,7 +80,9 @@ export function parseDateCell(text) {
  * which the orders disagree as its example. A single result means the column is unambiguous.
  */
 export function listPlausibleOrders(texts) {
-  const cells = texts.map((text) => ({ text, ...parseDateCell(text)?.datesByOrder }));
+  const cells = texts
+    .filter((text) => !LEADING_YEAR_PATTERN.test(text))
+    .map((text) => ({ text, ...parseDateCell(text)?.datesByOrder }));
 
   function readsAllOf(order, otherOrder) {
     return cells.every((cell) => cell[order] || !cell[otherOrder]);

@@ -9,6 +9,8 @@ const OUTCOME_PATTERNS = {
   [CHALLENGING]: /^(challenging|c|hard|difficult|tough|bad|awful|no|n|false|red|❌|👎)( day)?$/u,
   [GOOD]: /^(good|g|great|rad|yes|y|true|done|green|yes_manual|✓|✔|✅|👍)( day)?$/u,
 };
+// Closing punctuation, or the variation selector that keyboards add to an emoji.
+const IGNORED_SUFFIX_PATTERN = /(\.|!|\ufe0f)$/;
 const BINARY_OUTCOMES = new Map([
   ["0", CHALLENGING],
   ["1", GOOD],
@@ -16,7 +18,7 @@ const BINARY_OUTCOMES = new Map([
 
 /** Returns the key under which spellings of one value, such as "Good" and "good", are mapped. */
 export function getValueKey(cell) {
-  return foldText(cell).replace(/\s+/g, " ");
+  return foldText(cell).replace(/\s+/g, " ").replace(IGNORED_SUFFIX_PATTERN, "");
 }
 
 /**

@@ -5,10 +5,11 @@ import { convertCheckInRows } from "./checkInRows";
 import { findColumn } from "./columnMapping";
 import { getCell } from "./csvTable";
 import { parseDateCell, parseTimeCell } from "./dateCells";
+import { createShiftDetector } from "./shiftedCells";
 import { isEmptyCell } from "./textCells";
 import { findWeightUnit, parseWeightCell } from "./weightCells";
 
-const DEFAULT_TIME = "00:00:00";
+const MIDNIGHT = "00:00:00";
 
 /**
  * Converts table under a complete mapping. context is { createId, tags, timestamp, toLocalTime,
@@ -67,26 +68,28 @@ export function convertTable(table, mapping, context) {
 /** Returns a function that adds to a row either its local { date, time } or a skipReason. */
 function createRowReader(table, { columns, dateOrder }, { today, toLocalTime }) {
   const timeColumn = findColumn(table, "time");
+  const describeShift = createShiftDetector(table, columns);
+  // A column in which every timestamp is midnight UTC holds plain dates.
+  const hasInstants = table.rows.some((row) => hasUtcTimeOfDay(getCell(row, columns.date)));
   // After westward travel, an exported check-in can be one day ahead.
   const maxDate = addDays(today, 1);
 
   return function readRow(row) {
     const dateText = getCell(row, columns.date);
-    const localTime = readLocalTime(dateText, dateOrder, toLocalTime);
+    const localTime = readLocalTime(dateText, { dateOrder, hasInstants, toLocalTime });
 
     if (!localTime) {
-      return {
-        ...row,
-        skipReason: dateText ? `${quoteValue(dateText)} isn’t a date` : "It has no date",
-      };
+      return { ...row, skipReason: describeUnreadableDate(dateText) };
     }
 
     if (localTime.date > maxDate) {
       return { ...row, skipReason: `${quoteValue(dateText)} is in the future` };
     }
 
-    if (row.cells.slice(table.columnNames.length).some(Boolean)) {
-      return { ...row, skipReason: "It has more cells than the header" };
+    const shiftReason = describeShift(row);
+
+    if (shiftReason) {
+      return { ...row, skipReason: shiftReason };
     }
 
     if (isEmptyCell(getCell(row, columns.outcome)) && isEmptyCell(getCell(row, columns.weight))) {
@@ -96,12 +99,28 @@ function createRowReader(table, { columns, dateOrder }, { today, toLocalTime }) 
     return {
       ...row,
       date: localTime.date,
-      time: parseTimeCell(getCell(row, timeColumn))?.time ?? localTime.time ?? DEFAULT_TIME,
+      time: parseTimeCell(getCell(row, timeColumn))?.time ?? localTime.time ?? MIDNIGHT,
     };
   };
 }
 
-function readLocalTime(text, dateOrder, toLocalTime) {
+function describeUnreadableDate(text) {
+  if (text === "") {
+    return "It has no date";
+  }
+
+  return parseDateCell(text)
+    ? `${quoteValue(text)} has its day and month in another order`
+    : `${quoteValue(text)} isn’t a date`;
+}
+
+function hasUtcTimeOfDay(text) {
+  const { isUtc = false, time } = parseTimeCell(text) ?? {};
+
+  return isUtc && time !== MIDNIGHT;
+}
+
+function readLocalTime(text, { dateOrder, hasInstants, toLocalTime }) {
   const cell = parseDateCell(text);
   const date = cell?.datesByOrder[dateOrder];
 
@@ -109,7 +128,7 @@ function readLocalTime(text, dateOrder, toLocalTime) {
     return null;
   }
 
-  if (!cell.isUtc) {
+  if (!cell.isUtc || !hasInstants) {
     return { date, time: cell.time };
   }
 
