@@ -40,17 +40,16 @@ export async function writeDailyBackup(services) {
 }
 
 /** Resolves to the backup files in internal storage, each with its date, newest first. */
-export function listInternalBackups({ backupStorage }) {
-  return listBackups(backupStorage.internalDirectory, "");
+export function listInternalBackups({ backupStorage, clock }) {
+  return listBackups(backupStorage.internalDirectory, "", clock.getToday());
 }
 
 export async function chooseBackupDirectory(services) {
   const backupDirectoryUri = await services.backupStorage.pickDirectory();
 
   if (backupDirectoryUri) {
-    const installationId =
-      services.store.getState().settings.installationId ??
-      services.createId().slice(0, INSTALLATION_ID_LENGTH);
+    // A stored id is not reused: a phone-to-phone transfer copies it to a second installation.
+    const installationId = services.createId().slice(0, INSTALLATION_ID_LENGTH);
     await updateSettings(services, { backupDirectoryUri, installationId, lastBackupOn: null });
     await writeDailyBackup(services);
   }
@@ -81,19 +80,27 @@ function listDestinations({ backupStorage }, { backupDirectoryUri, installationI
 // A write is not atomic, so old backups are pruned only after the new one is complete.
 async function writeAndPrune({ directory, suffix }, date, text) {
   await directory.writeFile(`lovage-${date}${suffix}.json`, text);
-  const otherBackups = (await listBackups(directory, suffix)).filter((file) => file.date !== date);
+  const otherBackups = (await listBackups(directory, suffix, date)).filter(
+    (file) => file.date !== date
+  );
 
   for (const { name } of otherBackups.slice(RETAINED_BACKUP_COUNT - 1)) {
     await directory.deleteFile(name);
   }
 }
 
-async function listBackups(directory, suffix) {
-  return (await directory.listFiles())
+// A backup dated after today was written under an earlier clock setting, so it is listed last.
+async function listBackups(directory, suffix, today) {
+  const backups = (await directory.listFiles())
     .flatMap((file) => {
       const [, date, fileSuffix] = BACKUP_NAME_PATTERN.exec(file.name) ?? [];
 
       return fileSuffix === suffix ? [{ ...file, date }] : [];
     })
     .sort((first, second) => compareStrings(second.date, first.date));
+
+  return [
+    ...backups.filter(({ date }) => date <= today),
+    ...backups.filter(({ date }) => date > today),
+  ];
 }

@@ -11,7 +11,7 @@ export async function deleteAllData(services) {
   await commitTransaction(services, async (connection) => {
     await deleteAllRows(connection);
 
-    return { changes: createEmptyUserData(clock.getToday()) };
+    return { changes: { ...createEmptyUserData(clock.getToday()), importFile: null } };
   });
 
   await writeOnboardingFlag(services);

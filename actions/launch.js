@@ -2,6 +2,7 @@ import { isCorruptionError } from "../storage/database";
 import { NewerSchemaError } from "../storage/migrations";
 import { readUserData } from "../storage/userData";
 import { syncAchievements } from "./achievements";
+import { listInternalBackups } from "./backups";
 import { recordFailure, runBestEffort } from "./failures";
 import { readOnboardingFlag, writeOnboardingFlag } from "./onboarding";
 
@@ -22,6 +23,12 @@ export async function launchApp(services) {
     return;
   }
 
+  if (await isDataMissing(services, flagValue)) {
+    store.setState({ loadStatus: "corrupt" });
+
+    return;
+  }
+
   await runBestEffort(services, "achievement-sync-failed", () => syncAchievements(services));
   store.setState(({ settings }) => ({
     loadStatus: "ready",
@@ -37,6 +44,19 @@ export async function launchApp(services) {
 
   // The receiver of a shared file may read it after the share sheet closes, so it is deleted here.
   await runBestEffort(services, "cleanup-failed", services.sharing.deleteSharedFiles);
+}
+
+/** A file truncated to zero bytes, or left by an interrupted recovery, opens as a new database. */
+async function isDataMissing(services, wasOnboardingDone) {
+  if (!wasOnboardingDone || services.store.getState().settings.onboardingDone) {
+    return false;
+  }
+
+  const backups = await runBestEffort(services, "recovery-failed", () =>
+    listInternalBackups(services)
+  );
+
+  return backups?.length > 0;
 }
 
 function classifyLoadError(error) {

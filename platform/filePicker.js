@@ -1,15 +1,39 @@
 import { File } from "expo-file-system";
+import { Platform } from "react-native";
 
 export const filePicker = {
   /** Resolves to the chosen file, or null. Providers mislabel types, so every type is offered. */
   async pickFile() {
     const { canceled, result } = await File.pickFileAsync({ mimeTypes: "*/*" });
 
-    return canceled ? null : describeFile(result);
+    if (canceled) {
+      return null;
+    }
+
+    return Platform.OS === "ios" ? describeTemporaryCopy(result) : describeFile(result);
   },
 };
 
 /** Returns the app's view of an expo-file-system File. */
 export function describeFile(file) {
   return { name: file.name, readBytes: () => file.bytes(), size: file.size };
+}
+
+// The iOS picker returns a temporary copy, which would outlast "Delete all data" unless removed.
+function describeTemporaryCopy(file) {
+  let bytesPromise;
+
+  return { ...describeFile(file), readBytes: () => (bytesPromise ??= readAndDelete(file)) };
+}
+
+async function readAndDelete(file) {
+  const bytes = await file.bytes();
+
+  try {
+    file.delete();
+  } catch {
+    // The import goes ahead, and iOS purges its temporary directory later.
+  }
+
+  return bytes;
 }

@@ -1,6 +1,10 @@
 import { Mutex } from "async-mutex";
 import { migrateDatabase } from "./migrations";
 
+// expo-sqlite does not expose result codes, so a damaged file is told by the error's text.
+const CORRUPTION_MESSAGE_PATTERN =
+  /disk image is malformed|malformed database schema|not a database|unsupported file format|no such (column|table)/;
+
 /**
  * Owns the app's only SQLite connection. expo-sqlite lets any query join an open transaction, so
  * all access goes through one mutex. The mutex is not reentrant: never nest runExclusive.
@@ -37,9 +41,9 @@ export function createDatabase(openConnection) {
   return { close, open, runExclusive };
 }
 
-// expo-sqlite does not expose result codes, so SQLITE_CORRUPT and SQLITE_NOTADB are told by text.
+/** SQLite has no checksums, so damage inside a JSON column appears as a SyntaxError. */
 export function isCorruptionError(error) {
-  return /disk image is malformed|malformed database schema|not a database/.test(error.message);
+  return error instanceof SyntaxError || CORRUPTION_MESSAGE_PATTERN.test(error.message);
 }
 
 async function openMigratedConnection(openConnection) {

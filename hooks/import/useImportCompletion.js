@@ -1,10 +1,12 @@
 import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { useShowToast } from "../../context/toast";
+import { useSetting } from "../useAppStore";
 
 /** After finish(), leaves the import screen: back to where it was opened, or else to Today. */
 export function useImportCompletion() {
   const showToast = useShowToast();
+  const [wasOnboardingDone] = useState(useSetting("onboardingDone"));
   const [isFinished, setIsFinished] = useState(false);
 
   useEffect(() => {
@@ -13,12 +15,12 @@ export function useImportCompletion() {
     }
 
     // An import during onboarding finishes it, which removes the route under this one.
-    if (router.canGoBack()) {
+    if (wasOnboardingDone) {
       router.back();
     } else {
       router.replace("/");
     }
-  }, [isFinished]);
+  }, [isFinished, wasOnboardingDone]);
 
   function finish() {
     showToast({ message: "Your history is here" });

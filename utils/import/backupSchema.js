@@ -9,15 +9,17 @@ import { convertToKg } from "../weightUnits";
 
 const DateSchema = v.pipe(v.string(), v.check(isValidDate));
 const IdSchema = v.pipe(v.string(), v.regex(/^[ -~]{1,100}$/));
-const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
+// isoTimestamp accepts forms that Date cannot parse, such as the offset "+01".
+const TimestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((timestamp) => !Number.isNaN(Date.parse(timestamp)))
+);
 
 const CheckInSchema = v.object({
   date: DateSchema,
   outcome: v.picklist(OUTCOMES),
-  note: v.nullish(
-    v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH), v.transform(normalizeNote)),
-    null
-  ),
+  note: v.nullish(v.pipe(v.string(), v.check(isNoteWithinLimit), v.transform(normalizeNote)), null),
   tagIds: v.pipe(
     createListSchema(IdSchema),
     v.transform((ids) => [...new Set(ids)])
@@ -83,6 +85,11 @@ export const BackupSchema = v.object({
   maxStreakLength: v.optional(v.pipe(v.number(), v.safeInteger(), v.minValue(0)), 0),
   settings: v.optional(SettingsSchema, {}),
 });
+
+// Counts code points, as the CHECK constraint of the note column does.
+function isNoteWithinLimit(note) {
+  return note.length <= 2 * MAX_NOTE_LENGTH && [...note].length <= MAX_NOTE_LENGTH;
+}
 
 function createListSchema(itemSchema) {
   return v.optional(v.array(itemSchema), []);

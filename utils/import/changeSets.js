@@ -65,8 +65,12 @@ export function planUndo(state, undoLog) {
     };
   });
 
+  // A tag that a remaining check-in uses stays, under the name it had when it was chosen.
   const remainingTagUses = countTagUses(applyChangeSet(state, changeSet).checkIns);
   changeSet.tags.removedKeys = changeSet.tags.removedKeys.filter((id) => !remainingTagUses.has(id));
+  changeSet.tags.savedRecords = changeSet.tags.savedRecords.filter(
+    ({ id }) => !remainingTagUses.has(id)
+  );
 
   return changeSet;
 }
