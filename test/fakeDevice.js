@@ -51,7 +51,7 @@ export function createFakeDevice({
     reminderScheduler: createFakeReminderScheduler(notificationPermission),
     reminderTray: createFakeReminderTray(),
     screenPrivacy: { setEnabled: jest.fn(async () => {}) },
-    sharing: { ...createFakeSharing(), sharePdf: jest.fn(async () => {}) },
+    sharing: createFakeSharing(),
     splashScreen: { hide: jest.fn(), preventAutoHide: jest.fn() },
     wakeLock: { acquire: jest.fn(async () => {}), release: jest.fn(async () => {}) },
   };
@@ -106,6 +106,7 @@ function createFakeSharing() {
       sharing.files = [];
     }),
     files: [],
+    sharePdf: jest.fn(async () => {}),
     shareText: jest.fn(async (file) => {
       sharing.files.push(file);
     }),

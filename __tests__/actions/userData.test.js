@@ -1,8 +1,12 @@
 import { Buffer } from "node:buffer";
+import { chooseBackupDirectory, writeDailyBackup } from "../../actions/backups";
 import { clearCheckIn, saveNote } from "../../actions/checkIns";
 import { deleteAllData } from "../../actions/dataDeletion";
 import { shareBackup } from "../../actions/exports";
+import { setImportFile } from "../../actions/importFiles";
+import { createMemoryFile } from "../../dev/fakes/fakeBackupStorage";
 import { createDiagnosticsQueue } from "../../storage/diagnosticsQueue";
+import { writeLastImport } from "../../storage/lastImportTable";
 import {
   createCheckIn,
   createEarnedBadge,
@@ -28,11 +32,12 @@ const USER_DATA = {
   weightEntries: [createWeightEntry({ date: "2027-01-20", valueKg: 68.04 })],
 };
 
-/** Every table needs an entry here and a row in the fixture. null marks a table without user data. */
+/** Every table needs an entry here and a row in the fixture. null marks one that is not exported. */
 const EXPORT_KEYS_BY_TABLE = {
   check_ins: "checkIns",
   diagnostic_events: null,
   earned_badges: "earnedBadges",
+  last_import: null,
   settings: "settings",
   tags: "tags",
   weight_entries: "weightEntries",
@@ -42,6 +47,11 @@ let services;
 
 beforeEach(async () => {
   services = await createTestServices(USER_DATA);
+  await writeLastImport(
+    services.connection,
+    { fileName: "old.json", importedOn: "2027-01-20" },
+    {}
+  );
   await createDiagnosticsQueue(services.database).record({
     errorName: "Error",
     occurredAt: "2027-01-21T19:00:00.000Z",
@@ -72,8 +82,11 @@ describe("shareBackup", () => {
       maxStreakLength: 3,
       settings: {
         appearance: "system",
+        appLockEnabled: false,
         diagnosticsEnabled: true,
+        exportPromptDismissedOn: null,
         firstLaunchDate: "2027-01-20",
+        lastExportStartedOn: "2027-01-21",
         onboardingDone: true,
         reminderEnabled: false,
         reminderTime: "20:00",
@@ -130,6 +143,40 @@ describe("deleteAllData", () => {
     expect(await services.onboardingFlag.read()).toBe(false);
     expect(services.sharing.files).toEqual([]);
     expect(services.reminderTray.dates).toEqual([]);
+  });
+
+  test("removes the app's own backups", async () => {
+    const { textsByName } = services.backupStorage.internalDirectory;
+    await writeDailyBackup(services);
+    expect(textsByName.size).toBe(1);
+
+    await deleteAllData(services);
+
+    expect(textsByName.size).toBe(0);
+  });
+
+  test("leaves the backups in a chosen directory", async () => {
+    await chooseBackupDirectory(services);
+
+    await deleteAllData(services);
+
+    expect(services.backupStorage.pickedDirectory.textsByName.size).toBe(1);
+  });
+
+  test("removes damaged databases, even after another cleanup task fails", async () => {
+    services.sharing.deleteSharedFiles.mockRejectedValue(new Error("file is busy"));
+
+    await deleteAllData(services);
+
+    expect(services.databaseFiles.deleteQuarantined).toHaveBeenCalledTimes(1);
+  });
+
+  test("drops the last picked file, which a link could open again", async () => {
+    setImportFile(services, createMemoryFile("backup.json", "{}"));
+
+    await deleteAllData(services);
+
+    expect(services.store.getState().importFile).toBeNull();
   });
 
   test.each(Object.keys(EXPORT_KEYS_BY_TABLE))(

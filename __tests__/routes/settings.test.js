@@ -77,19 +77,19 @@ describe("appearance", () => {
 
 describe("export", () => {
   test("a double tap opens one share sheet", async () => {
-    const { sharing } = await renderApp({ initialUrl: "/settings" });
+    const { sharing } = await renderApp({ initialUrl: "/export" });
 
-    fireEvent.press(getButton("Export data"));
-    await pressButton("Export data");
+    fireEvent.press(getButton(/^Backup file/));
+    await pressButton(/^Backup file/);
 
     expect(sharing.files).toMatchObject([{ fileName: "lovage-2027-01-21.json" }]);
   });
 
   test("a failure shows a toast", async () => {
-    const { sharing } = await renderApp({ initialUrl: "/settings" });
+    const { sharing } = await renderApp({ initialUrl: "/export" });
     sharing.shareText.mockRejectedValue(new Error("disk is full"));
 
-    await pressButton("Export data");
+    await pressButton(/^Backup file/);
 
     expect(screen.getByText("Couldn't share the file, try again")).toBeOnTheScreen();
   });

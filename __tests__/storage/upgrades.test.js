@@ -49,8 +49,15 @@ describe("a database of schema version 2", () => {
   test("keeps its settings, and shows streaks", () => {
     expect(userData.settings).toEqual({
       appearance: "dark",
+      appLockEnabled: false,
+      backupDirectoryUri: null,
+      backupFailure: null,
       diagnosticsEnabled: false,
+      exportPromptDismissedOn: null,
       firstLaunchDate: "2027-01-18",
+      installationId: null,
+      lastBackupOn: null,
+      lastExportStartedOn: null,
       lastReminderResponseId: "response-1",
       maxStreakLength: 2,
       notificationId: "reminder-1",
