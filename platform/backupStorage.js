@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
+import { listNamedEntries } from "./displayNames";
 import { describeFile } from "./filePicker";
 
 export const backupStorage = {
@@ -30,21 +31,19 @@ function getInternalDirectory() {
 
 // A picked directory has content URIs, which cannot be joined with a name: files are listed.
 function createBackupDirectory(getDirectory) {
-  function listEntries() {
-    return getDirectory()
-      .list()
-      .filter((entry) => entry instanceof File);
+  function listNamedFiles() {
+    return listNamedEntries(getDirectory()).filter(({ entry }) => entry instanceof File);
   }
 
   function deleteEntry(name) {
-    listEntries()
+    listNamedFiles()
       .find((file) => file.name === name)
-      ?.delete();
+      ?.entry.delete();
   }
 
   return {
     deleteFile: async (name) => deleteEntry(name),
-    listFiles: async () => listEntries().map(describeFile),
+    listFiles: async () => listNamedFiles().map(({ entry, name }) => describeFile(entry, name)),
 
     async writeFile(name, text) {
       deleteEntry(name);

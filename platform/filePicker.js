@@ -1,5 +1,6 @@
 import { File } from "expo-file-system";
 import { Platform } from "react-native";
+import { readDisplayName } from "./displayNames";
 
 export const filePicker = {
   /** Resolves to the chosen file, or null. Providers mislabel types, so every type is offered. */
@@ -10,20 +11,25 @@ export const filePicker = {
       return null;
     }
 
-    return Platform.OS === "ios" ? describeTemporaryCopy(result) : describeFile(result);
+    return Platform.OS === "ios"
+      ? describeTemporaryCopy(result)
+      : describeFile(result, await readDisplayName(result));
   },
 };
 
 /** Returns the app's view of an expo-file-system File. */
-export function describeFile(file) {
-  return { name: file.name, readBytes: () => file.bytes(), size: file.size };
+export function describeFile(file, name) {
+  return { name, readBytes: () => file.bytes(), size: file.size };
 }
 
 // The iOS picker returns a temporary copy, which would outlast "Delete all data" unless removed.
 function describeTemporaryCopy(file) {
   let bytesPromise;
 
-  return { ...describeFile(file), readBytes: () => (bytesPromise ??= readAndDelete(file)) };
+  return {
+    ...describeFile(file, file.name),
+    readBytes: () => (bytesPromise ??= readAndDelete(file)),
+  };
 }
 
 async function readAndDelete(file) {

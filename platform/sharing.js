@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { getTemporaryDirectory } from "./temporaryDirectory";
 
 // Android uses mimeType and iOS uses UTI.
 const FILE_TYPES = {
@@ -12,7 +13,7 @@ const FILE_TYPES = {
 export const sharing = {
   async deleteSharedFiles() {
     // expo-print writes to "Print", where a failed or interrupted print leaves its file.
-    for (const directory of [getSharedDirectory(), new Directory(Paths.cache, "Print")]) {
+    for (const directory of [getTemporaryDirectory(), new Directory(Paths.cache, "Print")]) {
       if (directory.exists) {
         directory.delete();
       }
@@ -34,13 +35,9 @@ export const sharing = {
 };
 
 async function shareContent(fileName, content) {
-  const file = new File(getSharedDirectory(), fileName);
+  const file = new File(getTemporaryDirectory(), fileName);
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
 
   await shareAsync(file.uri, FILE_TYPES[file.extension]);
-}
-
-function getSharedDirectory() {
-  return new Directory(Paths.cache, "exports");
 }
