@@ -1,4 +1,5 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication";
+import { AppState } from "react-native";
 
 export const authentication = {
   /**
@@ -10,8 +11,24 @@ export const authentication = {
       return "unavailable";
     }
 
+    // In the background, Android's prompt never reports a result, and blocks every later prompt.
+    if (AppState.currentState === "background") {
+      await waitUntilActive();
+    }
+
     const { success } = await authenticateAsync({ promptMessage: "Unlock Lovage" });
 
     return success ? "granted" : "denied";
   },
 };
+
+function waitUntilActive() {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
+}

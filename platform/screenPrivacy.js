@@ -5,15 +5,22 @@ const MAX_BLUR_INTENSITY = 1;
 
 export const screenPrivacy = {
   /** Hides the app's content in the app switcher. On Android, that also blocks screenshots. */
-  setEnabled(isEnabled) {
-    if (Platform.OS === "ios") {
-      return isEnabled
-        ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-        : ScreenCapture.disableAppSwitcherProtectionAsync();
-    }
-
-    return isEnabled
-      ? ScreenCapture.preventScreenCaptureAsync()
-      : ScreenCapture.allowScreenCaptureAsync();
-  },
+  setEnabled: (isEnabled) =>
+    Platform.OS === "ios" ? setAppSwitcherBlur(isEnabled) : setSecureFlag(isEnabled),
 };
+
+function setAppSwitcherBlur(isEnabled) {
+  return isEnabled
+    ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+    : ScreenCapture.disableAppSwitcherProtectionAsync();
+}
+
+// A recreated activity has a new window without FLAG_SECURE, and preventScreenCaptureAsync does
+// nothing while its earlier call is in effect. So that call is always reverted first.
+async function setSecureFlag(isEnabled) {
+  await ScreenCapture.allowScreenCaptureAsync();
+
+  if (isEnabled) {
+    await ScreenCapture.preventScreenCaptureAsync();
+  }
+}

@@ -1,6 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication";
 import * as ScreenCapture from "expo-screen-capture";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { authentication } from "../../platform/authentication";
 import { screenPrivacy } from "../../platform/screenPrivacy";
 
@@ -28,6 +28,35 @@ describe("authentication", () => {
     authenticateAsync.mockResolvedValue(promptResult);
 
     expect(await authentication.authenticate()).toBe(expectedResult);
+  });
+
+  describe("in the background", () => {
+    beforeEach(() => {
+      AppState.currentState = "background";
+      getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
+      authenticateAsync.mockResolvedValue({ success: true });
+    });
+
+    afterEach(() => {
+      AppState.currentState = "active";
+    });
+
+    test("does not prompt", async () => {
+      authentication.authenticate();
+      await jest.runAllTimersAsync();
+
+      expect(authenticateAsync).not.toHaveBeenCalled();
+    });
+
+    test("prompts when the app becomes active", async () => {
+      const resultPromise = authentication.authenticate();
+      await jest.runAllTimersAsync();
+      const [, listener] = AppState.addEventListener.mock.lastCall;
+
+      listener("active");
+
+      expect(await resultPromise).toBe("granted");
+    });
   });
 
   test("keeps the passcode fallback", async () => {
@@ -63,3 +92,14 @@ test.each([
     expect(functionsByPlatform[Platform.OS]).toHaveBeenCalledTimes(1);
   }
 );
+
+test("on Android, enabling screenPrivacy reverts the call made for an earlier activity", async () => {
+  const platformProperty = jest.replaceProperty(Platform, "OS", "android");
+
+  await screenPrivacy.setEnabled(true);
+  platformProperty.restore();
+
+  const [allowIndex] = ScreenCapture.allowScreenCaptureAsync.mock.invocationCallOrder;
+  const [preventIndex] = ScreenCapture.preventScreenCaptureAsync.mock.invocationCallOrder;
+  expect(allowIndex).toBeLessThan(preventIndex);
+});
