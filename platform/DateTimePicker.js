@@ -1,22 +1,12 @@
 import NativePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
-import { formatLocalDate } from "../utils/localDates";
 
-// On Hermes, the local fields of a Date keep the time zone of app launch. Times avoid them by
-// using UTC. Dates cannot, because Android applies maximumDate in the device's zone, so they use
-// local noon, which is the same date in any zone less than 12 hours away.
-const CONVERTERS_BY_MODE = {
-  date: {
-    fromInstant: (instant) =>
-      formatLocalDate(instant.getFullYear(), instant.getMonth() + 1, instant.getDate()),
-    toInstant: (date) => new Date(`${date}T12:00:00`),
-  },
-  time: {
-    timeZoneName: "UTC",
-    fromInstant: (instant) => instant.toISOString().slice(11, 16),
-    toInstant: (time) => new Date(`2000-01-01T${time}:00Z`),
-  },
+// A time uses UTC, where every time of day exists.
+const TIME_CONVERTER = {
+  timeZoneName: "UTC",
+  fromInstant: (instant) => instant.toISOString().slice(11, 16),
+  toInstant: (time) => new Date(`2000-01-01T${time}:00Z`),
 };
 
 /**
@@ -24,6 +14,7 @@ const CONVERTERS_BY_MODE = {
  * "YYYY-MM-DD" value or "time" for "HH:mm". onClose is called when the dialog closes.
  */
 export default function DateTimePicker({
+  clock,
   colorScheme,
   maximumDate,
   mode,
@@ -32,9 +23,10 @@ export default function DateTimePicker({
   uses24HourClock,
   value,
 }) {
-  const { fromInstant, timeZoneName, toInstant } = CONVERTERS_BY_MODE[mode];
+  const { fromInstant, timeZoneName, toInstant } =
+    mode === "date" ? createDateConverter(clock) : TIME_CONVERTER;
   const pickerProps = {
-    maximumDate: maximumDate && new Date(`${maximumDate}T23:59:59`),
+    maximumDate: maximumDate && clock.getInstant({ date: maximumDate, time: "23:59" }),
     mode,
     onValueChange: (_event, instant) => onChange(fromInstant(instant)),
     timeZoneName,
@@ -48,6 +40,15 @@ export default function DateTimePicker({
   }
 
   return <NativePicker {...pickerProps} display="spinner" themeVariant={colorScheme} />;
+}
+
+// A date cannot use UTC, because Android applies maximumDate in the device's time zone. That zone
+// comes from clock: on Hermes, the local fields of a Date keep the zone of app launch.
+function createDateConverter(clock) {
+  return {
+    fromInstant: (instant) => clock.getLocalTime(instant).date,
+    toInstant: (date) => clock.getInstant({ date, time: "12:00" }),
+  };
 }
 
 function AndroidDialog({ mode, onClose, onValueChange, ...dialogProps }) {

@@ -30,7 +30,7 @@ export function createDeviceServices() {
     clock,
     createId: randomUUID,
     databaseFiles,
-    DateTimePicker,
+    DateTimePicker: (props) => <DateTimePicker {...props} clock={clock} />,
     filePicker,
     haptics,
     links,

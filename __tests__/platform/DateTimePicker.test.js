@@ -1,6 +1,7 @@
 import NativePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { createClock } from "../../platform/clock";
 import DateTimePicker from "../../platform/DateTimePicker";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
@@ -9,6 +10,8 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: jest.fn(() => null),
 }));
 
+// UTC+14. It differs from the time zone of Date, as it does on Hermes after travel.
+const clock = createClock({ getTimeZone: () => "Pacific/Kiritimati" });
 const onChange = jest.fn();
 const onClose = jest.fn();
 
@@ -28,15 +31,15 @@ describe.each([
     render(createPicker({ maximumDate: "2027-01-21", value: "2027-01-16" }));
 
     expect(getNativeProps()).toMatchObject({
-      maximumDate: new Date(2027, 0, 21, 23, 59, 59),
-      value: new Date(2027, 0, 16, 12),
+      maximumDate: new Date("2027-01-21T23:59+14:00"),
+      value: new Date("2027-01-16T12:00+14:00"),
     });
   });
 
-  test.each([0, 23])("reports the local date of an instant in hour %i", (hour) => {
+  test.each(["00:00", "23:59"])("reports the local date of an instant at %s", (time) => {
     render(createPicker());
 
-    getNativeProps().onValueChange({}, new Date(2027, 0, 5, hour));
+    getNativeProps().onValueChange({}, new Date(`2027-01-05T${time}+14:00`));
 
     expect(onChange).toHaveBeenCalledWith("2027-01-05");
   });
@@ -95,6 +98,7 @@ describe("the Android dialog", () => {
 function createPicker(props) {
   return (
     <DateTimePicker
+      clock={clock}
       mode="date"
       onChange={onChange}
       onClose={onClose}
