@@ -1,6 +1,6 @@
 import { serializeExport } from "../utils/exportFile";
 import { compareStrings } from "../utils/ordering";
-import { recordFailure } from "./failures";
+import { recordFailure, runBestEffort } from "./failures";
 import { updateSettings } from "./settings";
 
 const RETAINED_BACKUP_COUNT = 7;
@@ -39,6 +39,11 @@ export async function writeDailyBackup(services) {
   }
 }
 
+/** Like writeDailyBackup, but never rejects. */
+export function tryWriteDailyBackup(services) {
+  return runBestEffort(services, "backup-failed", () => writeDailyBackup(services));
+}
+
 /** Resolves to the backup files in internal storage, each with its date, newest first. */
 export function listInternalBackups({ backupStorage, clock }) {
   return listBackups(backupStorage.internalDirectory, "", clock.getToday());
@@ -51,13 +56,13 @@ export async function chooseBackupDirectory(services) {
     // A stored id is not reused: a phone-to-phone transfer copies it to a second installation.
     const installationId = services.createId().slice(0, INSTALLATION_ID_LENGTH);
     await updateSettings(services, { backupDirectoryUri, installationId, lastBackupOn: null });
-    await writeDailyBackup(services);
+    await tryWriteDailyBackup(services);
   }
 }
 
 export async function removeBackupDirectory(services) {
   await updateSettings(services, { backupDirectoryUri: null });
-  await writeDailyBackup(services);
+  await tryWriteDailyBackup(services);
 }
 
 // Installations can share a chosen directory, so file names there end with the installation's id.

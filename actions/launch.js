@@ -3,6 +3,7 @@ import { NewerSchemaError } from "../storage/migrations";
 import { readUserData } from "../storage/userData";
 import { syncAchievements } from "./achievements";
 import { listInternalBackups } from "./backups";
+import { deletePendingFiles } from "./dataDeletion";
 import { recordFailure, runBestEffort } from "./failures";
 import { readOnboardingFlag, writeOnboardingFlag } from "./onboarding";
 
@@ -44,11 +45,14 @@ export async function launchApp(services) {
 
   // The receiver of a shared file may read it after the share sheet closes, so it is deleted here.
   await runBestEffort(services, "cleanup-failed", services.sharing.deleteSharedFiles);
+  await deletePendingFiles(services);
 }
 
 /** A file truncated to zero bytes, or left by an interrupted recovery, opens as a new database. */
 async function isDataMissing(services, wasOnboardingDone) {
-  if (!wasOnboardingDone || services.store.getState().settings.onboardingDone) {
+  const { lastDeletion, settings } = services.store.getState();
+
+  if (!wasOnboardingDone || settings.onboardingDone || lastDeletion !== null) {
     return false;
   }
 

@@ -3,6 +3,7 @@ import { shallow } from "zustand/vanilla/shallow";
 import { writeSettings } from "../storage/settingsTable";
 import { findByDate } from "../utils/datedRecords";
 import { findFirstUnloggedDate } from "../utils/reminderDates";
+import { REMINDER_ID } from "../utils/reminderId";
 import { runBestEffort } from "./failures";
 import { updateSettings } from "./settings";
 import { commitTransaction } from "./transaction";
@@ -89,9 +90,8 @@ async function syncSchedule(services, lastSchedule) {
   const { isEnabled, startDate, time } = inputs;
   const previousId = lastSchedule.id ?? store.getState().settings.notificationId;
 
-  if (previousId) {
-    await reminderScheduler.cancel(previousId);
-  }
+  // A reminder outlives its stored id when a deletion is interrupted or the database is replaced.
+  await reminderScheduler.cancel(previousId ?? REMINDER_ID);
 
   const notificationId = isEnabled ? await tryScheduleReminder(services, time, startDate) : null;
   lastSchedule.id = notificationId;

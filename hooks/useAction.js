@@ -1,6 +1,8 @@
 import { useServices } from "../context/services";
 import { useShowToast } from "../context/toast";
 
+export const SAVE_FAILURE_MESSAGE = "Couldn't save, try again";
+
 /**
  * Binds action to the services. The bound function resolves to { isSuccess, result } and never
  * rejects: a failure shows failureMessage as a toast.
@@ -21,5 +23,5 @@ export function useAction(action, failureMessage) {
 }
 
 export function useSaveAction(action) {
-  return useAction(action, "Couldn't save, try again");
+  return useAction(action, SAVE_FAILURE_MESSAGE);
 }

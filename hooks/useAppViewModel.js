@@ -1,7 +1,7 @@
 import { useFonts } from "expo-font";
 import { useEffect } from "react";
 import { watchDeviceState } from "../actions/deviceState";
-import { recordFailure } from "../actions/failures";
+import { recordFailure, runBestEffort } from "../actions/failures";
 import { launchApp } from "../actions/launch";
 import { watchReminders } from "../actions/reminderSchedule";
 import { useServices } from "../context/services";
@@ -30,7 +30,7 @@ export function useAppViewModel() {
 
   useEffect(() => {
     if (loadStatus !== "loading") {
-      services.splashScreen.hide();
+      runBestEffort(services, "splash-screen-failed", services.splashScreen.hide);
     }
   }, [loadStatus, services]);
 

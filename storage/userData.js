@@ -2,6 +2,7 @@ import { DEFAULT_SETTINGS } from "../constants/defaultSettings";
 import { includeBuiltInTags } from "../utils/tags";
 import { readCheckIns } from "./checkInsTable";
 import { readEarnedBadges } from "./earnedBadgesTable";
+import { readLastDeletion } from "./lastDeletionTable";
 import { readLastImport } from "./lastImportTable";
 import { readSettings } from "./settingsTable";
 import { readTags } from "./tagsTable";
@@ -12,6 +13,7 @@ export function createEmptyUserData(today) {
   return {
     checkIns: [],
     earnedBadges: [],
+    lastDeletion: null,
     lastImport: null,
     settings: { ...DEFAULT_SETTINGS, firstLaunchDate: today },
     tags: includeBuiltInTags([]),
@@ -34,6 +36,7 @@ export async function readUserData(connection, today) {
   return {
     checkIns: await readCheckIns(connection),
     earnedBadges: await readEarnedBadges(connection),
+    lastDeletion: await readLastDeletion(connection),
     lastImport: await readLastImport(connection),
     settings: (await readSettings(connection)) ?? createEmptyUserData(today).settings,
     tags: await readTags(connection),

@@ -66,6 +66,33 @@ export function failStatements(connection, pattern, error = new Error("database 
   };
 }
 
+/** Makes only the statement at failingIndex throw, counting from the next statement. */
+export function failStatementAt(connection, failingIndex) {
+  let statementCount = 0;
+
+  connection.onStatement = () => {
+    statementCount += 1;
+
+    if (statementCount === failingIndex + 1) {
+      throw new Error("database or disk is full");
+    }
+  };
+}
+
+/** Resolves to the rows of every table, by table name. */
+export async function readRowsByTable(connection) {
+  const tables = await connection.getAllAsync(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'"
+  );
+  const rowsByTable = {};
+
+  for (const { name } of tables) {
+    rowsByTable[name] = await connection.getAllAsync(`SELECT * FROM ${name}`);
+  }
+
+  return rowsByTable;
+}
+
 /** Returns an array that receives the SQL of every later statement. */
 export function recordStatements(connection) {
   const statements = [];

@@ -43,10 +43,10 @@ export function createMemoryConnection(SQL, bytes) {
       return database.export();
     },
 
+    /** As in expo-sqlite, a failed BEGIN rejects with the error of the ROLLBACK that follows. */
     async withTransactionAsync(task) {
-      await connection.execAsync("BEGIN");
-
       try {
+        await connection.execAsync("BEGIN");
         await task();
         await connection.execAsync("COMMIT");
       } catch (error) {

@@ -30,12 +30,20 @@ test("export, delete and restore gives back the same data", async () => {
       const services = await createTestServices(userData);
       await shareBackup(services);
       const [{ text }] = services.sharing.files;
-      const expectedData = { ...(await readStoredData(services)), lastImport: undefined };
+      const expectedData = {
+        ...(await readStoredData(services)),
+        lastDeletion: undefined,
+        lastImport: undefined,
+      };
 
       await deleteAllData(services);
       await restoreBackup(services, text);
 
-      expect({ ...(await readStoredData(services)), lastImport: undefined }).toEqual(expectedData);
+      expect({
+        ...(await readStoredData(services)),
+        lastDeletion: undefined,
+        lastImport: undefined,
+      }).toEqual(expectedData);
       expect(services.store.getState()).toMatchObject(await readStoredData(services));
     }),
     PROPERTY_OPTIONS

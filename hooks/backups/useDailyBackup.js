@@ -1,6 +1,5 @@
 import { useEffect } from "react";
-import { writeDailyBackup } from "../../actions/backups";
-import { runBestEffort } from "../../actions/failures";
+import { tryWriteDailyBackup } from "../../actions/backups";
 import { useServices } from "../../context/services";
 import { useAppStore, useToday } from "../useAppStore";
 
@@ -16,10 +15,7 @@ export function useDailyBackup() {
   );
 
   useEffect(() => {
-    const timeoutId = setTimeout(
-      () => runBestEffort(services, "backup-failed", () => writeDailyBackup(services)),
-      BACKUP_DELAY_MS
-    );
+    const timeoutId = setTimeout(() => tryWriteDailyBackup(services), BACKUP_DELAY_MS);
 
     return () => clearTimeout(timeoutId);
   }, [hasData, services, today]);

@@ -1,10 +1,10 @@
 import { clearCheckIn, reinsertCheckIn } from "../../actions/checkIns";
-import { useShowToast } from "../../context/toast";
+import { useOfferUndo } from "../useOfferUndo";
 import { useCheckInAction } from "./useCheckInAction";
 
 /** Returns a function that clears the check-in of date and offers Undo. */
 export function useClearDay(date) {
-  const showToast = useShowToast();
+  const offerUndo = useOfferUndo();
   const runClearCheckIn = useCheckInAction(clearCheckIn);
   const runReinsertCheckIn = useCheckInAction(reinsertCheckIn);
 
@@ -12,10 +12,7 @@ export function useClearDay(date) {
     const { result } = await runClearCheckIn({ date });
 
     if (result?.removedCheckIn) {
-      showToast({
-        action: { label: "Undo", onPress: () => runReinsertCheckIn(result.removedCheckIn) },
-        message: "Check-in cleared",
-      });
+      offerUndo("Check-in cleared", () => runReinsertCheckIn(result.removedCheckIn));
     }
   };
 }

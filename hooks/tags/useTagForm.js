@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { setTagSelected } from "../../actions/checkIns";
 import { saveTag } from "../../actions/tags";
 import { useServices } from "../../context/services";
 import { parseTagName } from "../../utils/tags";
@@ -11,7 +10,6 @@ export function useTagForm({ date, onDone, tagId }) {
   const { createId } = useServices();
   const tags = useTags();
   const runSaveTag = useSaveAction(saveTag);
-  const runSetTagSelected = useSaveAction(setTagSelected);
   const [tag] = useState(
     () => tags.find(({ id }) => id === tagId) ?? { id: createId(), isHidden: false, name: "" }
   );
@@ -26,17 +24,11 @@ export function useTagForm({ date, onDone, tagId }) {
       return;
     }
 
-    const { isSuccess } = await runSaveTag({ id: tag.id, isHidden, name });
+    const { isSuccess } = await runSaveTag({ date, id: tag.id, isHidden, name });
 
-    if (!isSuccess) {
-      return;
+    if (isSuccess) {
+      onDone();
     }
-
-    if (date) {
-      await runSetTagSelected({ date, isSelected: true, tagId: tag.id });
-    }
-
-    onDone();
   }
 
   return {

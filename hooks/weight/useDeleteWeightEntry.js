@@ -1,10 +1,10 @@
 import { deleteWeightEntry, saveWeightEntry } from "../../actions/weightEntries";
-import { useShowToast } from "../../context/toast";
 import { useSaveAction } from "../useAction";
+import { useOfferUndo } from "../useOfferUndo";
 
 /** Returns a function that deletes an entry, offers Undo, and resolves to whether it was deleted. */
 export function useDeleteWeightEntry() {
-  const showToast = useShowToast();
+  const offerUndo = useOfferUndo();
   const runDeleteEntry = useSaveAction(deleteWeightEntry);
   const runSaveEntry = useSaveAction(saveWeightEntry);
 
@@ -12,10 +12,7 @@ export function useDeleteWeightEntry() {
     const { isSuccess } = await runDeleteEntry(entry);
 
     if (isSuccess) {
-      showToast({
-        action: { label: "Undo", onPress: () => runSaveEntry(entry) },
-        message: "Entry deleted",
-      });
+      offerUndo("Entry deleted", () => runSaveEntry(entry));
     }
 
     return isSuccess;
