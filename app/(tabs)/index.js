@@ -8,28 +8,36 @@ import {
   SummaryCard,
   TodayPrompt,
 } from "../../components/today";
-import { Screen, TitleBar } from "../../components/ui";
+import { Screen, TitleBar, useLayoutMode } from "../../components/ui";
 import { CHALLENGING, GOOD } from "../../constants/outcomes";
 import { useDateFormatter } from "../../context/locale";
 import { openBadge, openDay } from "../../hooks/navigation";
 import { useTodayViewModel } from "../../hooks/today/useTodayViewModel";
 
 const TITLES = { [CHALLENGING]: "Today is noted", [GOOD]: "Today was good" };
+const UNLOGGED_TITLE = "How was today?";
+const ALL_TITLES = [UNLOGGED_TITLE, ...Object.values(TITLES)];
 const CLEAR_TODAY_ACTION = { label: "Clear today", onPress: () => router.navigate("/clear-today") };
 
 export default function TodayRoute() {
   const { editor, nextBadge, prompt, showsStreaks, summary, today } = useTodayViewModel();
   const { formatDate } = useDateFormatter();
   const { outcome, selectOutcome } = editor;
+  // With large text, a summary above the buttons would push them off the screen.
+  const { isLargeText } = useLayoutMode();
+  const summaryCard = (
+    <SummaryCard onOpenDay={openDay} showsStreaks={showsStreaks} summary={summary} />
+  );
 
   return (
     <Screen hasTextInput isTab>
       <TitleBar
         action={<BreatheButton onPress={() => router.navigate("/breathe")} />}
+        alternativeTitles={ALL_TITLES}
         subtitle={formatDate(today, "weekdayAndDate")}
-        title={TITLES[outcome] ?? "How was today?"}
+        title={TITLES[outcome] ?? UNLOGGED_TITLE}
       />
-      <SummaryCard onOpenDay={openDay} showsStreaks={showsStreaks} summary={summary} />
+      {isLargeText ? null : summaryCard}
       <OutcomeButtons
         isTall
         longPressAction={CLEAR_TODAY_ACTION}
@@ -39,6 +47,7 @@ export default function TodayRoute() {
       {outcome || !prompt ? <OutcomeMessage outcome={outcome} /> : null}
       {prompt ? <TodayPrompt prompt={prompt} /> : null}
       {outcome ? <ReflectionCard editor={editor} key={today} /> : null}
+      {isLargeText ? summaryCard : null}
       <NextBadgeCard badge={nextBadge} onOpenBadge={openBadge} />
     </Screen>
   );

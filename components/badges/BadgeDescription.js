@@ -1,14 +1,16 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../design";
-import { ThemedText } from "../ui";
+import { ThemedText, useLayoutMode } from "../ui";
 
 export default function BadgeDescription({ badge, status }) {
+  const { titleVariant } = useLayoutMode();
+
   return (
     <View style={styles.container}>
       <ThemedText color="secondaryText" isCentered variant="overline">
         {status}
       </ThemedText>
-      <ThemedText isCentered role="heading" variant="title">
+      <ThemedText isCentered role="heading" variant={titleVariant}>
         {badge.title}
       </ThemedText>
       <ThemedText color="secondaryText" isCentered>

@@ -6,13 +6,13 @@ import { Card, Grid, Icon, ThemedText, Touchable, useAnnouncement, useLayoutMode
 const QUESTION = "What do you notice?";
 
 export default function FeelingQuestion({ onSelect }) {
-  const { isLargeText } = useLayoutMode();
+  const { isLargeText, titleVariant } = useLayoutMode();
   useAnnouncement(QUESTION);
 
   return (
     <>
       <View style={styles.heading}>
-        <ThemedText isCentered role="heading" variant="title">
+        <ThemedText isCentered role="heading" variant={titleVariant}>
           {QUESTION}
         </ThemedText>
         <ThemedText color="secondaryText" isCentered>

@@ -1,4 +1,4 @@
-import { Card, IllustratedMessage, useLayoutMode } from "../ui";
+import { Card, IllustratedMessage, SpringIn, useLayoutMode } from "../ui";
 import SceneIllustration from "./SceneIllustration";
 
 /** children is an optional button that says what to do next. */
@@ -8,7 +8,11 @@ export default function EmptyStateCard({ children, message, title }) {
   return (
     <Card>
       <IllustratedMessage
-        illustration={<SceneIllustration name="seeds" size={isCompact ? 120 : 168} />}
+        illustration={
+          <SpringIn>
+            <SceneIllustration name="seeds" size={isCompact ? 120 : 168} />
+          </SpringIn>
+        }
         message={message}
         title={title}
       />

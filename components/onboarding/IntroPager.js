@@ -30,11 +30,11 @@ const MAX_ILLUSTRATION_SIZE = 260;
 
 /** The three introduction cards. Skip, and Next on the last card, call onFinish. */
 export default function IntroPager({ onFinish }) {
-  const { height, width } = useWindowDimensions();
+  const { fontScale, height, width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
-  const illustrationSize = Math.min(MAX_ILLUSTRATION_SIZE, height / 3);
+  const illustrationSize = Math.min(MAX_ILLUSTRATION_SIZE, height / 3 / fontScale);
 
   function handleScroll({ nativeEvent }) {
     setPageIndex(clampValue(Math.round(nativeEvent.contentOffset.x / width), 0, LAST_PAGE_INDEX));

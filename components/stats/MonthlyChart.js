@@ -11,7 +11,7 @@ const X_PADDING_RATIO = 0.06;
 /** months is the field of that name from summarizeStats. */
 export default function MonthlyChart({ months }) {
   const { formatDate } = useDateFormatter();
-  const { isCompact, isLargeText } = useLayoutMode();
+  const layoutMode = useLayoutMode();
   const xPadding = months.length * X_PADDING_RATIO;
 
   function describeMonth({ goodCount, loggedCount, month }) {
@@ -33,7 +33,7 @@ export default function MonthlyChart({ months }) {
       renderMarks={renderMarks}
       summary={`Good-day rate by month. ${months.slice(-SUMMARY_MONTH_COUNT).map(describeMonth).join(". ")}.`}
       xDomain={[-xPadding, months.length - 1 + xPadding]}
-      xTicks={listTicks(months, isCompact || isLargeText ? 3 : 6, formatDate)}
+      xTicks={listTicks(months, getMaxTickCount(layoutMode), formatDate)}
       yDomain={[0, 1]}
     />
   );
@@ -73,6 +73,14 @@ function renderMarks({ chartBounds, colors, points: { y: points }, selectedIndex
 
 function hasValue(point) {
   return typeof point?.y === "number";
+}
+
+function getMaxTickCount({ isCompact, isLargeText }) {
+  if (isCompact && isLargeText) {
+    return 2;
+  }
+
+  return isCompact || isLargeText ? 3 : 6;
 }
 
 /** Labels evenly spaced months or, for a long history, years, always including the last. */

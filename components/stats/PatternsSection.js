@@ -1,12 +1,11 @@
-import { View } from "react-native";
 import { OUTCOMES } from "../../constants/outcomes";
 import { describeComebacks, describeWeekdayPattern } from "../../utils/patternText";
 import { describeOutcome } from "../../utils/textFormats";
 import { SceneIllustration } from "../illustrations";
 import { TopTagsCard } from "../tags";
-import { Card, CardHeader, layoutStyles, SectionLabel } from "../ui";
+import { Card, CardHeader, IllustratedCard, SectionLabel } from "../ui";
 import MonthlyChart from "./MonthlyChart";
-import PatternCard from "./PatternCard";
+import TagPatternList from "./TagPatternList";
 import WeekdayChart from "./WeekdayChart";
 
 /** patterns is the result of summarizePatterns, and stats that of summarizeStats. */
@@ -30,9 +29,7 @@ export default function PatternsSection({ patterns, stats }) {
         <CardHeader title="By month" />
         <MonthlyChart months={stats.months} />
       </Card>
-      {tagPatterns.map((pattern) => (
-        <PatternCard key={pattern.subject.id} pattern={pattern} />
-      ))}
+      <TagPatternList patterns={tagPatterns} />
       <TopTagsCard
         groups={OUTCOMES.map((outcome) => ({
           label: `On ${describeOutcome(outcome)}s`,
@@ -40,12 +37,9 @@ export default function PatternsSection({ patterns, stats }) {
         }))}
       />
       {afterChallengingDay.goodCount > 0 ? (
-        <Card style={layoutStyles.row}>
-          <SceneIllustration name="mixed" size={56} />
-          <View style={layoutStyles.fill}>
-            <CardHeader description={describeComebacks(afterChallengingDay)} title="Coming back" />
-          </View>
-        </Card>
+        <IllustratedCard illustration={<SceneIllustration name="mixed" size={56} />}>
+          <CardHeader description={describeComebacks(afterChallengingDay)} title="Coming back" />
+        </IllustratedCard>
       ) : null}
     </>
   );

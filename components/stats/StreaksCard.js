@@ -6,8 +6,16 @@ export default function StreaksCard({ stats }) {
     <Card>
       <MetricRow
         metrics={[
-          { label: "Current streak", value: formatCount(stats.currentStreak, "day") },
-          { label: "Best streak", value: formatCount(stats.bestStreak, "day") },
+          {
+            isMuted: stats.currentStreak === 0,
+            label: "Current streak",
+            value: formatCount(stats.currentStreak, "day"),
+          },
+          {
+            isMuted: stats.bestStreak === 0,
+            label: "Best streak",
+            value: formatCount(stats.bestStreak, "day"),
+          },
         ]}
       />
     </Card>

@@ -1,21 +1,22 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { createThemedStyles } from "../../context/theme";
-import { RADIUS, SPACING, TYPOGRAPHY } from "../../design";
+import { LAYOUT, RADIUS, SPACING, TYPOGRAPHY } from "../../design";
 import { formatCount } from "../../utils/textFormats";
 import { RecentCheckInsRow } from "../checkIn";
 import { Card, layoutStyles, ThemedText, useLayoutMode } from "../ui";
-
-const MAX_DISPLAY_FONT_SCALE = 1.3;
 
 /** summary is the result of summarizeToday. */
 export default function SummaryCard({ onOpenDay, showsStreaks, summary }) {
   const styles = useStyles();
   const { isCompact, isLargeText } = useLayoutMode();
   const { accessibleName, label, value } = getHeadline(summary, showsStreaks);
+  const { fontScale } = useWindowDimensions();
+  // A check-in can change the variant of value, which must not move the buttons under the card.
+  const minHeight = TYPOGRAPHY.display.lineHeight * fontScale;
 
   return (
     <Card style={styles.card}>
-      <View style={isLargeText ? styles.stackedHeader : [layoutStyles.row, styles.header]}>
+      <View style={isLargeText ? styles.stackedHeader : [layoutStyles.row, { minHeight }]}>
         <View
           accessible
           aria-label={`${accessibleName}: ${formatCount(value, "day")}`}
@@ -23,7 +24,7 @@ export default function SummaryCard({ onOpenDay, showsStreaks, summary }) {
         >
           <ThemedText
             color={value === 0 ? "secondaryText" : "text"}
-            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+            maxFontSizeMultiplier={LAYOUT.maxDisplayFontScale}
             variant={value < (isCompact ? 100 : 1000) ? "display" : "title"}
           >
             {value}
@@ -93,11 +94,10 @@ const useStyles = createThemedStyles((colors) => ({
   bestStreak: {
     backgroundColor: colors.surfaceVariant,
     borderRadius: RADIUS.pill,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 10,
     paddingVertical: 5,
   },
   card: { gap: 0, paddingTop: SPACING.sm },
-  header: { minHeight: TYPOGRAPHY.display.lineHeight },
-  labelRow: { alignItems: "flex-end" },
+  labelRow: { alignItems: "flex-end", columnGap: SPACING.xxs },
   stackedHeader: { paddingBottom: SPACING.xs },
 }));

@@ -1,12 +1,16 @@
 import { View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { createThemedStyles } from "../../context/theme";
-import { RADIUS } from "../../design";
+import { MOTION, RADIUS } from "../../design";
 import { layoutStyles } from "./layoutStyles";
 import ThemedText from "./ThemedText";
 
 /** A bar filled to fraction, 0 to 1, under a label and the value that it stands for. */
 export default function LabeledProgress({ fraction, label, labelVariant = "bodyStrong", value }) {
   const styles = useStyles();
+  const widthStyle = useAnimatedStyle(() => ({
+    width: withTiming(`${fraction * 100}%`, { duration: MOTION.duration.standard }),
+  }));
 
   return (
     <View style={styles.container}>
@@ -17,7 +21,7 @@ export default function LabeledProgress({ fraction, label, labelVariant = "bodyS
         </ThemedText>
       </View>
       <View style={styles.track}>
-        <View style={[styles.fill, { width: `${fraction * 100}%` }]} />
+        <Animated.View style={[styles.fill, widthStyle]} />
       </View>
     </View>
   );

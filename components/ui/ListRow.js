@@ -4,8 +4,12 @@ import Icon from "./Icon";
 import { layoutStyles } from "./layoutStyles";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
+import { useLayoutMode } from "./useLayoutMode";
 
-/** A row of a ListGroup. With onPress it is a button, and accessory defaults to a chevron. */
+/**
+ * A row of a ListGroup. With onPress it is a button, and accessory defaults to a chevron. Large
+ * text takes the width of the icon, and value gets its own line.
+ */
 export default function ListRow({
   accessory,
   icon,
@@ -16,27 +20,26 @@ export default function ListRow({
   title,
   value,
 }) {
+  const { isLargeText } = useLayoutMode();
   const content = (
     <>
-      {icon ? <Icon color={isDestructive ? "danger" : "secondaryText"} name={icon} /> : null}
-      <View style={layoutStyles.fill}>
-        <View style={layoutStyles.splitRow}>
-          <ThemedText
-            color={isDestructive ? "danger" : "text"}
-            style={styles.text}
-            variant="rowTitle"
-          >
+      {icon && !isLargeText ? (
+        <Icon color={isDestructive ? "danger" : "secondaryText"} name={icon} />
+      ) : null}
+      <View style={[layoutStyles.fill, !isLargeText && [layoutStyles.splitRow, styles.centered]]}>
+        <View style={value && !isLargeText ? styles.textBesideValue : styles.text}>
+          <ThemedText color={isDestructive ? "danger" : "text"} variant="rowTitle">
             {title}
           </ThemedText>
-          {value ? (
-            <ThemedText color="secondaryText" style={styles.text}>
-              {value}
+          {subtitle ? (
+            <ThemedText color="secondaryText" variant="footnote">
+              {subtitle}
             </ThemedText>
           ) : null}
         </View>
-        {subtitle ? (
-          <ThemedText color="secondaryText" variant="footnote">
-            {subtitle}
+        {value ? (
+          <ThemedText color="secondaryText" style={styles.text}>
+            {value}
           </ThemedText>
         ) : null}
       </View>
@@ -63,6 +66,8 @@ export default function ListRow({
 }
 
 const styles = StyleSheet.create({
+  centered: { alignItems: "center" },
   row: { minHeight: 54, paddingVertical: SPACING.sm },
   text: { flexShrink: 1 },
+  textBesideValue: { maxWidth: "65%" },
 });

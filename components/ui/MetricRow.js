@@ -5,14 +5,14 @@ import { selectStyles } from "./selectStyles";
 import ThemedText from "./ThemedText";
 import { useLayoutMode } from "./useLayoutMode";
 
-/** Shows metrics, each { label, value }, side by side, or stacked with large text. */
+/** Shows metrics, each { isMuted?, label, value }, side by side, or stacked with large text. */
 export default function MetricRow({ metrics }) {
   const styles = useStyles();
   const { isCompact, isLargeText } = useLayoutMode();
 
   return (
     <View style={isLargeText ? styles.stack : styles.row}>
-      {metrics.map(({ label, value }, index) => (
+      {metrics.map(({ isMuted, label, value }, index) => (
         <View
           accessible
           aria-label={`${label}: ${value}`}
@@ -24,7 +24,12 @@ export default function MetricRow({ metrics }) {
             compactDivided: !isLargeText && index > 0 && isCompact,
           })}
         >
-          <ThemedText variant={isCompact ? "sheetTitle" : "metric"}>{value}</ThemedText>
+          <ThemedText
+            color={isMuted ? "secondaryText" : "text"}
+            variant={isCompact ? "sheetTitle" : "metric"}
+          >
+            {value}
+          </ThemedText>
           <ThemedText color="secondaryText" variant={isCompact ? "caption" : "footnote"}>
             {label}
           </ThemedText>

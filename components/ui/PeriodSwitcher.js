@@ -6,6 +6,7 @@ import { MOTION } from "../../design";
 import CircleButton from "./CircleButton";
 import { layoutStyles } from "./layoutStyles";
 import ThemedText from "./ThemedText";
+import { useChangeAnnouncement } from "./useAnnouncement";
 
 const ACTIVATION_DISTANCE = 16;
 const MIN_SWIPE_DISTANCE = 48;
@@ -18,6 +19,7 @@ const DRAG_RATIO = 0.25;
 export default function PeriodSwitcher({ children, onNext, onPrevious, title, unitName }) {
   const offsetX = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  useChangeAnnouncement(String(title));
 
   function handleSwipe(translationX) {
     const switchPeriod = translationX > 0 ? onPrevious : onNext;
@@ -50,13 +52,7 @@ export default function PeriodSwitcher({ children, onNext, onPrevious, title, un
           label={`Previous ${unitName}`}
           onPress={onPrevious}
         />
-        <ThemedText
-          aria-live="polite"
-          isCentered
-          role="heading"
-          style={layoutStyles.fill}
-          variant="heading"
-        >
+        <ThemedText isCentered role="heading" style={layoutStyles.fill} variant="heading">
           {title}
         </ThemedText>
         <CircleButton

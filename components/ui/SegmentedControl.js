@@ -10,6 +10,7 @@ import { useLayoutMode } from "./useLayoutMode";
 export default function SegmentedControl({ label, onChange, options, value }) {
   const styles = useStyles();
   const { isCompact, isLargeText } = useLayoutMode();
+  const isUnanswered = options.every((option) => option.value !== value);
 
   return (
     <View aria-label={label} role="radiogroup" style={styles.track}>
@@ -24,8 +25,17 @@ export default function SegmentedControl({ label, onChange, options, value }) {
             role="radio"
             style={selectStyles(styles, "segment", { equalWidth: !isLargeText && !isCompact })}
           >
-            <View style={selectStyles(styles, "indicator", { selected: isSelected })}>
-              <ThemedText color={isSelected ? "text" : "secondaryText"} isCentered variant="label">
+            <View
+              style={selectStyles(styles, "indicator", {
+                selected: isSelected,
+                unanswered: isUnanswered,
+              })}
+            >
+              <ThemedText
+                color={isSelected || isUnanswered ? "text" : "secondaryText"}
+                isCentered
+                variant="label"
+              >
                 {option.label}
               </ThemedText>
             </View>
@@ -52,4 +62,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     flexWrap: "wrap",
   },
+  // The border takes its width from the padding, so the first choice resizes nothing.
+  unanswered: { borderColor: colors.outline, borderWidth: 1, padding: SPACING.xxs - 1 },
 }));

@@ -2,20 +2,28 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../design";
 import CircleButton from "./CircleButton";
 import { layoutStyles } from "./layoutStyles";
+import StableHeightText from "./StableHeightText";
 import ThemedText from "./ThemedText";
 import { useLayoutMode } from "./useLayoutMode";
 
-/** The heading of a screen. With large text, the title gets its own line under the buttons. */
-export default function TitleBar({ action, onBack, subtitle, title }) {
-  const { isLargeText } = useLayoutMode();
+/**
+ * The heading of a screen. With large text, the title gets its own line under the buttons, and the
+ * height of the tallest of alternativeTitles.
+ */
+export default function TitleBar({ action, alternativeTitles, onBack, subtitle, title }) {
+  const { isLargeText, titleVariant } = useLayoutMode();
   const backButton = onBack ? (
     <CircleButton icon="chevronLeft" label="Back" onPress={onBack} variant="surface" />
   ) : null;
   const heading = (
     <View>
-      <ThemedText role="heading" variant="title">
+      <StableHeightText
+        alternatives={isLargeText ? alternativeTitles : []}
+        role="heading"
+        variant={titleVariant}
+      >
         {title}
-      </ThemedText>
+      </StableHeightText>
       {subtitle ? <ThemedText color="secondaryText">{subtitle}</ThemedText> : null}
     </View>
   );

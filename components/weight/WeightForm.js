@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { SPACING, TYPOGRAPHY } from "../../design";
+import { LAYOUT, SPACING, TYPOGRAPHY } from "../../design";
 import { Button, DateTimeRow, ErrorMessage, ListGroup, TextField, ThemedText } from "../ui";
 import { useEntryDateFormat } from "./useEntryDateFormat";
 
@@ -18,6 +18,7 @@ export default function WeightForm({ form }) {
           hasError={Boolean(errors.value)}
           inputMode="decimal"
           label={`Weight in ${unit}`}
+          maxFontSizeMultiplier={LAYOUT.maxDisplayFontScale}
           maxLength={MAX_INPUT_LENGTH}
           onChangeText={setText}
           returnKeyType="done"
