@@ -3,8 +3,8 @@ import { updateSettings } from "./settings";
 
 const LOCK_TIMEOUT_MS = 60 * 1000;
 
-// lockStatus is "unlocked", "locked", or "suspended" while the app is in the background and it is
-// not yet known whether it returns within LOCK_TIMEOUT_MS.
+// lockStatus is "unlocked", "locked", or "suspended": covered while the app is not active, because
+// iOS's app switcher blur misses sheets. Only time in the background counts towards a lock.
 
 /**
  * Resolves to "granted", "denied" or "unavailable". Callers that guard data accept "unavailable",
@@ -53,18 +53,22 @@ export function waitUntilUnlocked({ store }) {
 
 /** Locks the app after LOCK_TIMEOUT_MS in the background. Returns a function that stops it. */
 export function watchAppLock({ appLifecycle, clock, store }) {
-  let suspendedAtMs = 0;
+  let backgroundedAtMs = null;
 
   return appLifecycle.subscribe((appState) => {
     const { lockStatus, settings } = store.getState();
     const nowMs = clock.getNow().getTime();
+    const elapsedMs = nowMs - (backgroundedAtMs ?? nowMs);
 
-    if (appState === "background" && lockStatus === "unlocked" && settings.appLockEnabled) {
-      suspendedAtMs = nowMs;
+    if (appState !== "inactive") {
+      backgroundedAtMs = appState === "background" ? (backgroundedAtMs ?? nowMs) : null;
+    }
+
+    if (appState !== "active" && lockStatus === "unlocked" && settings.appLockEnabled) {
       store.setState({ lockStatus: "suspended" });
     } else if (appState === "active" && lockStatus === "suspended") {
       // A clock that was set back counts as a timeout.
-      const hasTimedOut = nowMs < suspendedAtMs || nowMs - suspendedAtMs >= LOCK_TIMEOUT_MS;
+      const hasTimedOut = elapsedMs < 0 || elapsedMs >= LOCK_TIMEOUT_MS;
       store.setState({
         lockStatus: hasTimedOut && settings.appLockEnabled ? "locked" : "unlocked",
       });

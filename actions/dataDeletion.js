@@ -1,6 +1,6 @@
-import { writeLastDeletion } from "../storage/lastDeletionTable";
+import { addPendingDeletions, removePendingDeletions } from "../storage/pendingDeletionsTable";
 import { createEmptyUserData, deleteAllRows } from "../storage/userData";
-import { recordFailure, runBestEffort } from "./failures";
+import { runBestEffort } from "./failures";
 import { writeOnboardingFlag } from "./onboarding";
 import { dismissReminders } from "./reminderSchedule";
 import { updateSettings } from "./settings";
@@ -18,17 +18,14 @@ const DELETE_FUNCTIONS_BY_FILE_KIND = {
  */
 export async function deleteAllData(services) {
   const { clock, database } = services;
-  const lastDeletion = {
-    deletedAt: clock.getTimestamp(),
-    pendingFileKinds: Object.keys(DELETE_FUNCTIONS_BY_FILE_KIND),
-  };
+  const pendingDeletions = Object.keys(DELETE_FUNCTIONS_BY_FILE_KIND);
 
   await commitTransaction(services, async (connection) => {
     await deleteAllRows(connection);
-    await writeLastDeletion(connection, lastDeletion);
+    await addPendingDeletions(connection, pendingDeletions);
 
     return {
-      changes: { ...createEmptyUserData(clock.getToday()), importFile: null, lastDeletion },
+      changes: { ...createEmptyUserData(clock.getToday()), importFile: null, pendingDeletions },
     };
   });
 
@@ -43,30 +40,26 @@ export async function deleteAllData(services) {
 }
 
 /**
- * Deletes the files that the last deletion has not removed yet. Every launch calls it, which
- * finishes a deletion that failed or was interrupted. Resolves to { hasPendingFiles }.
+ * Deletes the files that deleteAllData has not removed yet. Every launch calls it, which finishes
+ * a deletion that failed or was interrupted. Resolves to { hasPendingFiles }.
  */
 export async function deletePendingFiles(services) {
-  const { lastDeletion } = services.store.getState();
-  const fileKinds = lastDeletion?.pendingFileKinds ?? [];
-  const pendingFileKinds = [];
+  const { store } = services;
 
-  for (const fileKind of fileKinds) {
-    try {
-      await DELETE_FUNCTIONS_BY_FILE_KIND[fileKind](services);
-    } catch (error) {
-      recordFailure(services, "cleanup-failed", error);
-      pendingFileKinds.push(fileKind);
-    }
+  for (const fileKind of store.getState().pendingDeletions) {
+    await runBestEffort(services, "cleanup-failed", () => deleteFiles(services, fileKind));
   }
 
-  if (pendingFileKinds.length < fileKinds.length) {
-    await runBestEffort(services, "cleanup-failed", () =>
-      saveLastDeletion(services, { ...lastDeletion, pendingFileKinds })
-    );
-  }
+  return { hasPendingFiles: store.getState().pendingDeletions.length > 0 };
+}
 
-  return { hasPendingFiles: pendingFileKinds.length > 0 };
+async function deleteFiles(services, fileKind) {
+  await DELETE_FUNCTIONS_BY_FILE_KIND[fileKind](services);
+  await commitTransaction(services, async (connection, { pendingDeletions }) => {
+    await removePendingDeletions(connection, [fileKind]);
+
+    return { changes: { pendingDeletions: pendingDeletions.filter((kind) => kind !== fileKind) } };
+  });
 }
 
 async function deleteInternalBackups(services) {
@@ -76,12 +69,4 @@ async function deleteInternalBackups(services) {
   if (services.store.getState().settings.lastBackupOn !== null) {
     await updateSettings(services, { lastBackupOn: null });
   }
-}
-
-function saveLastDeletion(services, lastDeletion) {
-  return commitTransaction(services, async (connection) => {
-    await writeLastDeletion(connection, lastDeletion);
-
-    return { changes: { lastDeletion } };
-  });
 }

@@ -50,9 +50,9 @@ export async function launchApp(services) {
 
 /** A file truncated to zero bytes, or left by an interrupted recovery, opens as a new database. */
 async function isDataMissing(services, wasOnboardingDone) {
-  const { lastDeletion, settings } = services.store.getState();
+  const { pendingDeletions, settings } = services.store.getState();
 
-  if (!wasOnboardingDone || settings.onboardingDone || lastDeletion !== null) {
+  if (!wasOnboardingDone || settings.onboardingDone || pendingDeletions.length > 0) {
     return false;
   }
 

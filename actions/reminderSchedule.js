@@ -1,9 +1,9 @@
 import { Mutex } from "async-mutex";
 import { shallow } from "zustand/vanilla/shallow";
+import { REMINDER_ID } from "../constants/reminderId";
 import { writeSettings } from "../storage/settingsTable";
 import { findByDate } from "../utils/datedRecords";
 import { findFirstUnloggedDate } from "../utils/reminderDates";
-import { REMINDER_ID } from "../utils/reminderId";
 import { runBestEffort } from "./failures";
 import { updateSettings } from "./settings";
 import { commitTransaction } from "./transaction";

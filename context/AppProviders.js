@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -9,6 +10,7 @@ import { ToastProvider } from "./toast";
 
 export default function AppProviders({ children, colorScheme, locale }) {
   const { background, divider, good, text } = PALETTES[colorScheme];
+  const systemBarContentStyle = colorScheme === "dark" ? "light" : "dark";
   const navigationTheme = {
     ...DefaultTheme,
     colors: { background, border: divider, card: background, primary: good, text },
@@ -21,7 +23,8 @@ export default function AppProviders({ children, colorScheme, locale }) {
         <ThemeProvider value={navigationTheme}>
           <ColorSchemeContext value={colorScheme}>
             <LocaleContext value={locale}>
-              <StatusBar style={navigationTheme.dark ? "light" : "dark"} />
+              <StatusBar style={systemBarContentStyle} />
+              <NavigationBar style={systemBarContentStyle} />
               <ToastProvider>{children}</ToastProvider>
             </LocaleContext>
           </ColorSchemeContext>

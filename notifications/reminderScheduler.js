@@ -1,10 +1,9 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { OUTCOME_LABELS, OUTCOMES } from "../constants/outcomes";
+import { REMINDER_ID } from "../constants/reminderId";
 import { createReminderTriggers } from "./reminderTriggers";
 
-// There is one reminder, so its id is constant and an interrupted sync cannot orphan a trigger.
-const REMINDER_ID = "daily-reminder";
 const CHANNEL_ID = "daily-reminder";
 // A category identifier must not contain ":" or "-".
 const CATEGORY_ID = "checkIn";

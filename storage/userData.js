@@ -2,8 +2,8 @@ import { DEFAULT_SETTINGS } from "../constants/defaultSettings";
 import { includeBuiltInTags } from "../utils/tags";
 import { readCheckIns } from "./checkInsTable";
 import { readEarnedBadges } from "./earnedBadgesTable";
-import { readLastDeletion } from "./lastDeletionTable";
 import { readLastImport } from "./lastImportTable";
+import { readPendingDeletions } from "./pendingDeletionsTable";
 import { readSettings } from "./settingsTable";
 import { readTags } from "./tagsTable";
 import { readWeightEntries } from "./weightEntriesTable";
@@ -13,8 +13,8 @@ export function createEmptyUserData(today) {
   return {
     checkIns: [],
     earnedBadges: [],
-    lastDeletion: null,
     lastImport: null,
+    pendingDeletions: [],
     settings: { ...DEFAULT_SETTINGS, firstLaunchDate: today },
     tags: includeBuiltInTags([]),
     weightEntries: [],
@@ -36,8 +36,8 @@ export async function readUserData(connection, today) {
   return {
     checkIns: await readCheckIns(connection),
     earnedBadges: await readEarnedBadges(connection),
-    lastDeletion: await readLastDeletion(connection),
     lastImport: await readLastImport(connection),
+    pendingDeletions: await readPendingDeletions(connection),
     settings: (await readSettings(connection)) ?? createEmptyUserData(today).settings,
     tags: await readTags(connection),
     weightEntries: await readWeightEntries(connection),

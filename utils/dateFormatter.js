@@ -58,8 +58,10 @@ function getDateTimeFormat(languageTag, formatName) {
   const cacheKey = `${languageTag} ${formatName}`;
 
   if (!formatCache.has(cacheKey)) {
-    const options = { ...FORMAT_OPTIONS[formatName], calendar: "gregory", timeZone: "UTC" };
-    formatCache.set(cacheKey, new Intl.DateTimeFormat(languageTag, options));
+    // The extension replaces the calendar option, which Hermes on iOS passes on untranslated.
+    const gregorianTag = `${languageTag.split("-u-")[0]}-u-ca-gregory`;
+    const options = { ...FORMAT_OPTIONS[formatName], timeZone: "UTC" };
+    formatCache.set(cacheKey, new Intl.DateTimeFormat(gregorianTag, options));
   }
 
   return formatCache.get(cacheKey);

@@ -32,7 +32,6 @@ test("export, delete and restore gives back the same data", async () => {
       const [{ text }] = services.sharing.files;
       const expectedData = {
         ...(await readStoredData(services)),
-        lastDeletion: undefined,
         lastImport: undefined,
       };
 
@@ -41,7 +40,6 @@ test("export, delete and restore gives back the same data", async () => {
 
       expect({
         ...(await readStoredData(services)),
-        lastDeletion: undefined,
         lastImport: undefined,
       }).toEqual(expectedData);
       expect(services.store.getState()).toMatchObject(await readStoredData(services));

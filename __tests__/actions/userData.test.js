@@ -6,8 +6,8 @@ import { shareBackup } from "../../actions/exports";
 import { setImportFile } from "../../actions/importFiles";
 import { createMemoryFile } from "../../dev/fakes/fakeBackupStorage";
 import { createDiagnosticsQueue } from "../../storage/diagnosticsQueue";
-import { writeLastDeletion } from "../../storage/lastDeletionTable";
 import { writeLastImport } from "../../storage/lastImportTable";
+import { addPendingDeletions } from "../../storage/pendingDeletionsTable";
 import {
   createCheckIn,
   createEarnedBadge,
@@ -38,7 +38,7 @@ const EXPORT_KEYS_BY_TABLE = {
   check_ins: "checkIns",
   diagnostic_events: null,
   earned_badges: "earnedBadges",
-  last_deletion: null,
+  pending_deletions: null,
   last_import: null,
   settings: "settings",
   tags: "tags",
@@ -49,10 +49,7 @@ let services;
 
 beforeEach(async () => {
   services = await createTestServices(USER_DATA);
-  await writeLastDeletion(services.connection, {
-    deletedAt: "2027-01-01T12:00:00.000Z",
-    pendingFileKinds: [],
-  });
+  await addPendingDeletions(services.connection, ["shared"]);
   await writeLastImport(
     services.connection,
     { fileName: "old.json", importedOn: "2027-01-20" },
@@ -126,10 +123,10 @@ describe("shareBackup", () => {
 });
 
 describe("deleteAllData", () => {
-  test("empties every table, and records only the deletion", async () => {
+  test("empties every table", async () => {
     await deleteAllData(services);
 
-    expect(await countRowsByTable()).toEqual({ ...createRowCounts(0), last_deletion: 1 });
+    expect(await countRowsByTable()).toEqual(createRowCounts(0));
   });
 
   test("resets the store to that of a fresh install", async () => {
@@ -137,10 +134,7 @@ describe("deleteAllData", () => {
 
     await deleteAllData(services);
 
-    expect(services.store.getState()).toEqual({
-      ...store.getState(),
-      lastDeletion: { deletedAt: "2027-01-21T20:00:00.000Z", pendingFileKinds: [] },
-    });
+    expect(services.store.getState()).toEqual(store.getState());
   });
 
   test("clears the onboarding flag, cached exports and the tray", async () => {

@@ -18,7 +18,7 @@ const NOTE = "A private note";
 const DAY_URL = "/day/2027-01-05";
 const USER_DATA = {
   checkIns: [createCheckIn({ date: "2027-01-05", note: NOTE })],
-  settings: { appLockEnabled: true },
+  settings: { appLockEnabled: true, reminderEnabled: true },
 };
 
 describe("the setting", () => {
@@ -95,14 +95,17 @@ describe("after unlocking", () => {
     expect(queryButton("Unlock") !== null).toBe(isLocked);
   });
 
-  test("the content is covered in the background", async () => {
-    const services = await renderUnlockedApp(DAY_URL);
-    expect(screen.getByText(NOTE)).toBeOnTheScreen();
+  test.each(["inactive", "background"])(
+    "the content is covered in the state %s",
+    async (appState) => {
+      const services = await renderUnlockedApp(DAY_URL);
+      expect(screen.getByText(NOTE)).toBeOnTheScreen();
 
-    await changeAppState(services, "background");
+      await changeAppState(services, appState);
 
-    expect(screen.queryByText(NOTE)).toBeNull();
-  });
+      expect(screen.queryByText(NOTE)).toBeNull();
+    }
+  );
 
   test("the lock covers an open sheet, which is still open afterwards", async () => {
     const services = await renderRelockedApp(DAY_URL);

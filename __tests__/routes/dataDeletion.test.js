@@ -23,7 +23,7 @@ test("says so when files could not be removed", async () => {
 
 test("a replay of the launch response does not save a deleted answer again", async () => {
   const response = { date: "2027-01-21", outcome: "good" };
-  const device = await createSeededDevice();
+  const device = await createSeededDevice({ settings: { reminderEnabled: true } });
   device.reminderTray.respond(response);
   const { restartApp } = await renderAppOnDevice(device);
   await deleteDataInSettings();

@@ -8,9 +8,10 @@ import { createSeededDevice } from "../../test/services";
 import { pressButton } from "../../test/steps";
 
 const GOOD_TODAY = { date: "2027-01-21", outcome: "good" };
+const SETTINGS = { reminderEnabled: true };
 
 test("an answer saves the day and opens Today", async () => {
-  const services = await renderApp({ initialUrl: "/settings" });
+  const services = await renderAppWithReminder({ initialUrl: "/settings" });
 
   await respond(services, GOOD_TODAY);
 
@@ -21,6 +22,7 @@ test("an answer saves the day and opens Today", async () => {
 test("an answer from a cold start is saved, and its badge is celebrated", async () => {
   const device = await createSeededDevice({
     checkIns: createCheckIns({ "2027-01-20": "challenging" }),
+    settings: SETTINGS,
   });
 
   device.reminderTray.respond(GOOD_TODAY);
@@ -31,7 +33,7 @@ test("an answer from a cold start is saved, and its badge is celebrated", async 
 });
 
 test("a tap on the body opens Today from a nested screen and saves nothing", async () => {
-  const services = await renderApp({ initialUrl: "/settings" });
+  const services = await renderAppWithReminder({ initialUrl: "/settings" });
   await pressButton("About");
 
   await respond(services, { date: "2027-01-21" });
@@ -41,7 +43,7 @@ test("a tap on the body opens Today from a nested screen and saves nothing", asy
 });
 
 test("the 01-08 reminder answered at 01-09 00:10 is saved on 01-08", async () => {
-  const services = await renderApp({ now: "2027-01-09T00:10Z" });
+  const services = await renderAppWithReminder({ now: "2027-01-09T00:10Z" });
 
   await respond(services, { date: "2027-01-08", outcome: "challenging" });
 
@@ -50,7 +52,7 @@ test("the 01-08 reminder answered at 01-09 00:10 is saved on 01-08", async () =>
 });
 
 test("answering Wednesday's reminder leaves Monday and Tuesday unlogged", async () => {
-  const services = await renderApp({ now: "2027-01-20T20:05Z" });
+  const services = await renderAppWithReminder({ now: "2027-01-20T20:05Z" });
   services.reminderTray.dates = ["2027-01-18", "2027-01-19", "2027-01-20"];
 
   await respond(services, { date: "2027-01-20", outcome: "good" });
@@ -60,7 +62,7 @@ test("answering Wednesday's reminder leaves Monday and Tuesday unlogged", async 
 });
 
 test("an answer outside the edit window saves nothing and says why", async () => {
-  const services = await renderApp();
+  const services = await renderAppWithReminder();
 
   await respond(services, { date: "2027-01-14", outcome: "good" });
 
@@ -69,7 +71,7 @@ test("an answer outside the edit window saves nothing and says why", async () =>
 });
 
 test("an answer replayed after a restart does not restore a cleared day", async () => {
-  const services = await renderApp();
+  const services = await renderAppWithReminder();
   await respond(services, GOOD_TODAY);
   await act(() => clearCheckIn(services, { date: "2027-01-21" }));
 
@@ -79,7 +81,7 @@ test("an answer replayed after a restart does not restore a cleared day", async 
 });
 
 test("an answer does not overwrite an edit made after its delivery", async () => {
-  const services = await renderApp({
+  const services = await renderAppWithReminder({
     checkIns: [createCheckIn({ date: "2027-01-20", updatedAt: "2027-01-20T21:00:00.000Z" })],
   });
 
@@ -89,7 +91,7 @@ test("an answer does not overwrite an edit made after its delivery", async () =>
 });
 
 test("an answer that cannot be saved shows the toast", async () => {
-  const services = await renderApp();
+  const services = await renderAppWithReminder();
   failStatements(services.connection, /INTO check_ins/);
 
   await respond(services, GOOD_TODAY);
@@ -100,4 +102,8 @@ test("an answer that cannot be saved shows the toast", async () => {
 async function respond({ reminderTray }, response) {
   await act(async () => reminderTray.respond(response));
   await waitUntilIdle();
+}
+
+function renderAppWithReminder(options) {
+  return renderApp({ settings: SETTINGS, ...options });
 }

@@ -77,11 +77,8 @@ describe.each(SCHEMA_VERSIONS)("schema version %i", (version) => {
 
     expect(await readStoredData(device)).toEqual({
       ...createExpectedRecords(version >= 3 ? TAGS : []),
-      lastDeletion:
-        version >= 5
-          ? { deletedAt: "2027-01-18T09:00:00.000Z", pendingFileKinds: ["backups"] }
-          : null,
       lastImport: version >= 4 ? { fileName: "weights.csv", importedOn: "2027-01-20" } : null,
+      pendingDeletions: version >= 5 ? ["backups"] : [],
       settings: Object.assign(
         {},
         DEFAULT_SETTINGS,

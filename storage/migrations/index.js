@@ -2,10 +2,16 @@ import { INITIAL_SCHEMA } from "./001-initial-schema";
 import { REMINDER_STATE } from "./002-reminder-state";
 import { TAGS } from "./003-tags";
 import { BACKUPS_AND_LOCK } from "./004-backups-and-lock";
-import { LAST_DELETION } from "./005-last-deletion";
+import { PENDING_DELETIONS } from "./005-pending-deletions";
 
 /** MIGRATIONS[n] upgrades schema version n to n + 1. Append only: a released entry never changes. */
-export const MIGRATIONS = [INITIAL_SCHEMA, REMINDER_STATE, TAGS, BACKUPS_AND_LOCK, LAST_DELETION];
+export const MIGRATIONS = [
+  INITIAL_SCHEMA,
+  REMINDER_STATE,
+  TAGS,
+  BACKUPS_AND_LOCK,
+  PENDING_DELETIONS,
+];
 
 export class NewerSchemaError extends Error {
   constructor(schemaVersion) {

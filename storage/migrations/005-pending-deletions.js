@@ -1,0 +1,3 @@
+export const PENDING_DELETIONS = `
+  CREATE TABLE pending_deletions (fileKind TEXT PRIMARY KEY) STRICT;
+`;
