@@ -1,5 +1,6 @@
-// Usage: npm run screenshots -- [NAME...] [--palette=light|dark] [--size=390x844|320x568]
+// Usage: npm run screenshots -- [NAME...] [--palette=light|dark] [--size=SIZE]
 // Captures each state in e2e/states/ whose name matches a NAME, from the last `preview:build`.
+// SIZE is a key of DEVICES in e2e/support/devices.js. The default is every size and palette.
 const { parseArgs } = require("node:util");
 
 const { runNode } = require("./runNode");

@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { createServices } from "../../actions/services";
 import { createBrowserServices } from "./browserServices";
 import { acquireDatabaseLock } from "./databaseLock";
+import { simulateFontScale } from "./fontScale";
 import { loadGraphicsEngines } from "./graphicsEngines";
 import { hideNotice, showNotice } from "./notice";
 
@@ -12,6 +13,10 @@ export async function startPreview() {
   try {
     const query = Object.fromEntries(new URLSearchParams(window.location.search));
     const services = createServices(createBrowserServices(query));
+
+    if (query.fontScale !== undefined) {
+      simulateFontScale(Number(query.fontScale));
+    }
 
     await Promise.all([
       acquireDatabaseLock({ onWait: () => showNotice(SECOND_TAB_MESSAGE) }),

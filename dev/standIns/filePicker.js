@@ -1,6 +1,12 @@
-/** The browser's file input. */
-export function createStandIn() {
-  return { pickFile };
+/** The browser's file input. With `?fileRead=pending`, reading the chosen file never settles. */
+export function createStandIn({ fileRead }) {
+  return { pickFile: fileRead === "pending" ? pickPendingFile : pickFile };
+}
+
+async function pickPendingFile() {
+  const file = await pickFile();
+
+  return file && { ...file, readBytes: () => new Promise(() => {}) };
 }
 
 function pickFile() {

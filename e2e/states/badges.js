@@ -7,6 +7,7 @@ export const states = [
   { name: "none-earned-end", path, scenario: "new-user", steps: [scrollToText("Comeback")] },
   { name: "some-earned", path, scenario: "typical" },
   { name: "all-earned", path, scenario: "all-badges" },
+  { name: "streaks-hidden", path, scenario: "streaks-hidden" },
   {
     name: "detail-earned",
     path,

@@ -29,6 +29,12 @@ const OPEN_SPREADSHEET = importFile("diary.csv", SPREADSHEET);
 const RESTORE_BACKUP = [OPEN_BACKUP, pressButton("Restore"), waitForText("Your history is here")];
 
 export const states = [
+  { name: "reading", fileRead: "pending", steps: [OPEN_BACKUP, waitForText("Reading your file")] },
+  {
+    name: "saving",
+    scenario: "saves-pending",
+    steps: [OPEN_BACKUP, pressButton("Restore"), scrollToText("Saving your history")],
+  },
   { name: "backup", steps: [OPEN_BACKUP, waitForText("will be added")] },
   { name: "backup-differences", steps: [OPEN_BACKUP, pressButton(/days differ/)] },
   { name: "backup-unchanged", steps: [...RESTORE_BACKUP, OPEN_BACKUP, waitForText("No new days")] },

@@ -1,4 +1,4 @@
-import { scrollToText, touchChart } from "../support/steps";
+import { pressButton, scrollToText, touchChart } from "../support/steps";
 
 const SHOW_CHARTS = scrollToText("By month");
 
@@ -18,4 +18,8 @@ export const states = [
   { name: "tag-patterns", scenario: "patterns", steps: [scrollToText("Noted most")] },
   { name: "charts-gaps", scenario: "long-gaps", steps: [SHOW_CHARTS] },
   { name: "charts-ten-years", scenario: "ten-years", steps: [SHOW_CHARTS] },
+  { name: "patterns-collapsed", scenario: "ten-years", steps: [scrollToText(/more patterns/)] },
+  { name: "patterns-expanded", scenario: "ten-years", steps: [pressButton(/more patterns/)] },
+  { name: "long-tag-names", scenario: "long-tag-names", steps: [scrollToText("Noted most")] },
+  { name: "streaks-hidden", scenario: "streaks-hidden" },
 ].map((state) => ({ path: "/stats", ...state }));

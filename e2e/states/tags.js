@@ -2,6 +2,7 @@ import { fillField, pressButton, scrollToText } from "../support/steps";
 
 export const states = [
   { name: "list" },
+  { name: "long-names", scenario: "long-tag-names" },
   { name: "edit", steps: [pressButton(/^Bored/)] },
   {
     name: "hidden",

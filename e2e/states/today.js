@@ -76,6 +76,16 @@ export const states = [
       scrollToText("Slept well"),
     ],
   },
+  {
+    name: "long-tag-names",
+    scenario: "long-tag-names",
+    steps: [
+      ...LOG_CHALLENGING_DAY,
+      pressButton("More…"),
+      toggleChip(/^Stressed/),
+      scrollToText(/^Stressed/),
+    ],
+  },
   { name: "after-inactivity", scenario: "long-gaps", steps: [scrollToText("good to see you")] },
   {
     name: "new-week",

@@ -6,6 +6,12 @@ export async function openPreview(page, { path = "/", ...query } = {}) {
   await page.locator("#root", { hasText: /\w/ }).waitFor();
 }
 
+/** The app follows the system appearance live, so one page load serves every palette. */
+export async function setPalette(page, palette) {
+  await page.emulateMedia({ colorScheme: palette });
+  await waitUntilIdle(page);
+}
+
 /** Resolves when the DOM has not changed for IDLE_FRAME_COUNT animation frames. */
 export function waitUntilIdle(page) {
   return page.evaluate(async (requiredFrameCount) => {
