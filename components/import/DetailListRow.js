@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../design";
-import { Button, ListRow, ThemedText } from "../ui";
+import { Button, ListRow, ThemedText, useLayoutMode } from "../ui";
 
 const PAGE_SIZE = 25;
 
@@ -9,6 +9,7 @@ const PAGE_SIZE = 25;
 export default function DetailListRow({ describeItem, icon, items, title }) {
   const [visibleCount, setVisibleCount] = useState(0);
   const isExpanded = visibleCount > 0;
+  const { isLargeText } = useLayoutMode();
 
   return (
     <>
@@ -22,7 +23,7 @@ export default function DetailListRow({ describeItem, icon, items, title }) {
         .slice(0, visibleCount)
         .map(describeItem)
         .map(({ heading, lines }, index) => (
-          <View key={index} style={styles.item}>
+          <View key={index} style={[styles.item, !isLargeText && styles.indented]}>
             <ThemedText variant="label">{heading}</ThemedText>
             {lines.map((line) => (
               <ThemedText color="secondaryText" key={line} variant="footnote">
@@ -43,5 +44,6 @@ export default function DetailListRow({ describeItem, icon, items, title }) {
 }
 
 const styles = StyleSheet.create({
-  item: { paddingBottom: SPACING.sm, paddingLeft: SPACING.xxl },
+  indented: { paddingLeft: SPACING.xxl },
+  item: { paddingBottom: SPACING.sm },
 });

@@ -11,9 +11,12 @@ import {
   MetricRow,
   Screen,
   TitleBar,
+  useAnnouncement,
 } from "../ui";
 import ConversionReport from "./ConversionReport";
 import ImportChanges from "./ImportChanges";
+
+const SAVING_LABEL = "Saving your history";
 
 /** The preview of a backup or, with a report, of a spreadsheet. preview is from useImportPreview. */
 export default function RestoreSummary({ fileName, onBack, preview, report }) {
@@ -53,14 +56,12 @@ export default function RestoreSummary({ fileName, onBack, preview, report }) {
 }
 
 function ImportFooter({ actionName, onBack, preview: { canConfirm, confirm, progress } }) {
+  useAnnouncement(progress === null ? null : SAVING_LABEL);
+
   if (progress !== null) {
     return (
-      <Card aria-live="polite">
-        <LabeledProgress
-          fraction={progress}
-          label="Saving your history"
-          value={formatRate(progress)}
-        />
+      <Card>
+        <LabeledProgress fraction={progress} label={SAVING_LABEL} value={formatRate(progress)} />
       </Card>
     );
   }

@@ -1,8 +1,11 @@
-import { Icon, ListGroup, ListRow } from "../ui";
+import { Icon, ListGroup, ListRow, useLayoutMode } from "../ui";
 
 const KIND_LABELS = { crisis: "In a crisis", eating: "Eating support" };
 
 export default function SupportRegion({ onCall, region }) {
+  // With large text, a phone number after the label would wrap at one of its hyphens.
+  const separator = useLayoutMode().isLargeText ? "\n" : " · ";
+
   return (
     <ListGroup title={region.name}>
       {region.lines.map(({ kind, name, phoneNumber }) => (
@@ -10,7 +13,7 @@ export default function SupportRegion({ onCall, region }) {
           accessory={<Icon color="good" name="phone" />}
           key={name}
           onPress={() => onCall(phoneNumber)}
-          subtitle={`${KIND_LABELS[kind]} · ${phoneNumber}`}
+          subtitle={`${KIND_LABELS[kind]}${separator}${phoneNumber}`}
           title={name}
         />
       ))}

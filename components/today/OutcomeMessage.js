@@ -18,5 +18,5 @@ export default function OutcomeMessage({ outcome }) {
 }
 
 const styles = StyleSheet.create({
-  message: { paddingVertical: SPACING.xxs },
+  message: { alignSelf: "center", maxWidth: 400, paddingVertical: SPACING.xxs },
 });

@@ -5,12 +5,12 @@ import ThemedText from "./ThemedText";
 import { useLayoutMode } from "./useLayoutMode";
 
 export default function ModalHeader({ onClose, subtitle, title }) {
-  const { isCompact } = useLayoutMode();
+  const { isCompact, isLargeText } = useLayoutMode();
 
   return (
     <View style={layoutStyles.row}>
       <View style={layoutStyles.fill}>
-        <ThemedText role="heading" variant={isCompact ? "heading" : "sheetTitle"}>
+        <ThemedText role="heading" variant={isCompact || isLargeText ? "heading" : "sheetTitle"}>
           {title}
         </ThemedText>
         {subtitle ? (

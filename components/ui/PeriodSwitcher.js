@@ -7,6 +7,7 @@ import CircleButton from "./CircleButton";
 import { layoutStyles } from "./layoutStyles";
 import ThemedText from "./ThemedText";
 import { useChangeAnnouncement } from "./useAnnouncement";
+import { useLayoutMode } from "./useLayoutMode";
 
 const ACTIVATION_DISTANCE = 16;
 const MIN_SWIPE_DISTANCE = 48;
@@ -17,6 +18,7 @@ const DRAG_RATIO = 0.25;
  * example. A null onPrevious or onNext disables that direction.
  */
 export default function PeriodSwitcher({ children, onNext, onPrevious, title, unitName }) {
+  const { isLargeText } = useLayoutMode();
   const offsetX = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
   useChangeAnnouncement(String(title));
@@ -52,7 +54,12 @@ export default function PeriodSwitcher({ children, onNext, onPrevious, title, un
           label={`Previous ${unitName}`}
           onPress={onPrevious}
         />
-        <ThemedText isCentered role="heading" style={layoutStyles.fill} variant="heading">
+        <ThemedText
+          isCentered
+          role="heading"
+          style={layoutStyles.fill}
+          variant={isLargeText ? "bodyStrong" : "heading"}
+        >
           {title}
         </ThemedText>
         <CircleButton

@@ -24,7 +24,11 @@ export default function TitleBar({ action, alternativeTitles, onBack, subtitle, 
       >
         {title}
       </StableHeightText>
-      {subtitle ? <ThemedText color="secondaryText">{subtitle}</ThemedText> : null}
+      {subtitle ? (
+        <ThemedText color="secondaryText" variant={isLargeText ? "footnote" : "body"}>
+          {subtitle}
+        </ThemedText>
+      ) : null}
     </View>
   );
 
