@@ -2,7 +2,7 @@ import { deleteCheckIns, writeCheckIns } from "../storage/checkInsTable";
 import { findByDate, replaceByDate } from "../utils/datedRecords";
 import { assertInEditWindow } from "../utils/editWindow";
 import { addDays } from "../utils/localDates";
-import { normalizeNote } from "../utils/notes";
+import { fillMissingDetails, normalizeNote } from "../utils/notes";
 import { calculateBestStreak } from "../utils/streaks";
 import { writeAchievements } from "./achievements";
 import { commitTransaction } from "./transaction";
@@ -65,9 +65,16 @@ export function clearCheckIn(services, { date }) {
   });
 }
 
-/** Reverts clearCheckIn, given its removedCheckIn. */
-export function reinsertCheckIn(services, checkIn) {
-  return commitCheckInEdit(services, () => ({ savedCheckIn: checkIn }));
+/**
+ * Reverts clearCheckIn. If the date has been logged again since, the newer check-in stays, and
+ * only gets back a note or tags that it lacks.
+ */
+export function reinsertCheckIn(services, removedCheckIn) {
+  return commitCheckInEdit(services, ({ checkIns }) => {
+    const checkIn = findByDate(checkIns, removedCheckIn.date) ?? removedCheckIn;
+
+    return { savedCheckIn: fillMissingDetails(checkIn, removedCheckIn) };
+  });
 }
 
 /** Moves the check-in of date to the date before, unless that date has its own. */

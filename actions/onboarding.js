@@ -1,9 +1,8 @@
 import { runBestEffort } from "./failures";
 import { updateSettings } from "./settings";
 
-/** Saves the settings chosen during onboarding and marks it done. */
-export async function finishOnboarding(services, chosenSettings = {}) {
-  await updateSettings(services, { ...chosenSettings, onboardingDone: true });
+export async function finishOnboarding(services) {
+  await updateSettings(services, { onboardingDone: true });
   await writeOnboardingFlag(services);
 }
 

@@ -10,7 +10,7 @@ export default function ClearTodayRoute() {
         confirmLabel="Clear today"
         message="This removes today’s check-in and anything you added to it."
         onConfirm={clearToday}
-        title="Start today over?"
+        title="Clear this check-in?"
       />
     </Sheet>
   );

@@ -1,4 +1,11 @@
-import { Button, ModalScreen, TextField, ThemedText, usePopRoute } from "../components/ui";
+import {
+  Button,
+  ErrorMessage,
+  ModalScreen,
+  TextField,
+  ThemedText,
+  usePopRoute,
+} from "../components/ui";
 import { useDeleteDataViewModel } from "../hooks/settings/useDeleteDataViewModel";
 import { formatCount } from "../utils/textFormats";
 
@@ -11,6 +18,7 @@ export default function DeleteDataRoute() {
     deleteData,
     exportBackup,
     isConfirmed,
+    needsCapitals,
     setConfirmationText,
     weightEntryCount,
   } = useDeleteDataViewModel();
@@ -34,6 +42,10 @@ export default function DeleteDataRoute() {
         onChangeText={setConfirmationText}
         returnKeyType="done"
         value={confirmationText}
+      />
+      <ErrorMessage
+        color="secondaryText"
+        message={needsCapitals ? "Use capital letters: DELETE" : null}
       />
       <Button
         isDisabled={!isConfirmed}

@@ -31,7 +31,7 @@ const TOPICS = [
   },
   {
     description:
-      "“Delete all data” in Settings erases everything Lovage holds. So does removing the app.",
+      "“Delete all data” in Settings erases everything Lovage holds. So does removing the app. Copies saved elsewhere remain.",
     title: "Deleting",
   },
 ];

@@ -15,7 +15,7 @@ export default function UndoImportRoute() {
     <Sheet>
       <SheetConfirmation
         confirmLabel="Undo import"
-        message={`This takes back what ${lastImport.fileName} added or changed on ${formatDate(lastImport.importedOn, "date")}. Anything you have logged or edited since stays.`}
+        message={`This removes every day and weight that ${lastImport.fileName} added on ${formatDate(lastImport.importedOn, "date")}, and puts back what it replaced. What you have logged or edited since stays. To get the rest back, you would need that file again.`}
         onConfirm={undoImport}
         title="Undo the last import?"
       />

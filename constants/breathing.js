@@ -20,7 +20,7 @@ export const FEELINGS = [
     label: "Stressed",
     suggestion:
       "Let your shoulders drop, then write down the one next thing. The rest can wait ten minutes.",
-    title: "Put one thing down",
+    title: "One thing at a time",
   },
   {
     icon: "moon",

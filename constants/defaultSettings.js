@@ -4,16 +4,20 @@ export const PORTABLE_SETTINGS = {
   appLockEnabled: false,
   diagnosticsEnabled: true,
   exportPromptDismissedOn: null,
+  exportPromptShownOn: null,
   firstLaunchDate: null,
   lastExportStartedOn: null,
+  movePromptDismissedOn: null,
   onboardingDone: false,
   reminderEnabled: false,
   reminderTime: "20:00",
   showStreaks: true,
   weekPromptDismissedOn: null,
+  weekPromptShownOn: null,
   weightEnabled: false,
   weightUnit: "kg",
   yesterdayPromptDismissedOn: null,
+  yesterdayPromptShownOn: null,
 };
 
 /** Settings that only have a meaning on the phone that stored them. */

@@ -13,6 +13,3 @@ export const MAX_IMPORT_MEGABYTES = 25;
 export const MAX_IMPORT_ROWS = 100_000;
 
 export const MAX_DIAGNOSTIC_EVENTS = 500;
-
-/** A check-in made before this local time may have been meant for the previous date. */
-export const LATE_NIGHT_END_TIME = "04:00";

@@ -5,7 +5,8 @@ const BOLD = "Manrope_700Bold";
 const EXTRA_BOLD = "Manrope_800ExtraBold";
 
 export const TYPOGRAPHY = {
-  display: { fontFamily: EXTRA_BOLD, fontSize: 56, letterSpacing: -2, lineHeight: 64 },
+  // iOS centers text only when lineHeight is at least the font's own, 1.366 em.
+  display: { fontFamily: EXTRA_BOLD, fontSize: 56, letterSpacing: -2, lineHeight: 77 },
   title: { fontFamily: EXTRA_BOLD, fontSize: 28, letterSpacing: -0.6, lineHeight: 34 },
   metric: { fontFamily: EXTRA_BOLD, fontSize: 26, letterSpacing: -0.6, lineHeight: 32 },
   sheetTitle: { fontFamily: EXTRA_BOLD, fontSize: 23, letterSpacing: -0.5, lineHeight: 30 },

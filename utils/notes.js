@@ -4,3 +4,12 @@ export function normalizeNote(text) {
 
   return note.trim() === "" ? null : note;
 }
+
+/** Returns checkIn with the note and the tags of source where it has none of its own. */
+export function fillMissingDetails(checkIn, source) {
+  return {
+    ...checkIn,
+    note: checkIn.note ?? source.note,
+    tagIds: checkIn.tagIds.length > 0 ? checkIn.tagIds : source.tagIds,
+  };
+}

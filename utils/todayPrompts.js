@@ -1,70 +1,101 @@
-import { LATE_NIGHT_END_TIME } from "../constants/limits";
 import { findByDate, sliceLastDays } from "./datedRecords";
-import { addDays, DAYS_PER_WEEK, countDaysBetween, getFirstDateOfWeek } from "./localDates";
+import { addDays, countDaysBetween, DAYS_PER_WEEK, getFirstDateOfWeek } from "./localDates";
 import { sliceWeek } from "./weekSummary";
 
+const LATE_NIGHT_END_TIME = "04:00";
+const MOVE_PROMPT_END_TIME = "12:00";
 const MIN_INACTIVE_DAYS = 3;
 const WEEK_PROMPT_DAYS = 3;
 const MIN_CHECK_INS_FOR_EXPORT_PROMPT = 30;
 const EXPORT_PROMPT_INTERVAL_DAYS = 90;
 
-/** In priority order. */
-const PROMPT_RULES = [
-  { name: "moveToYesterday", isDue: isMoveToYesterdayDue },
-  { name: "inactivity", isDue: isInactivityPromptDue },
-  { name: "yesterday", isDue: isYesterdayPromptDue },
-  { name: "week", isDue: isWeekPromptDue },
-  { name: "export", isDue: isExportPromptDue },
-];
+/** The setting that stores the date on which a prompt was last shown. */
+export const SHOWN_ON_SETTING_NAMES = {
+  export: "exportPromptShownOn",
+  moveToYesterday: "yesterdayPromptShownOn",
+  week: "weekPromptShownOn",
+  yesterday: "yesterdayPromptShownOn",
+};
 
 /**
  * Returns the name of the one prompt that the Today tab shows, or null. state is the store's state
- * plus checkInTime: the local time at which today's check-in was created, or null without one.
+ * plus checkInLocalTime: the { date, time } at which today's check-in was created, or null.
+ * A day has prompts on one subject only, so answering one never reveals another.
  */
 export function selectTodayPrompt(state) {
-  return PROMPT_RULES.find(({ isDue }) => isDue(state))?.name ?? null;
+  const { checkInLocalTime, checkIns, settings, today } = state;
+  const isYesterdayUnlogged = findByDate(checkIns, addDays(today, -1)) === null;
+
+  if (isYesterdayUnlogged && isMovePromptDue(state)) {
+    return "moveToYesterday";
+  }
+
+  if (isFirstDayAfterInactivity(state)) {
+    return checkInLocalTime === null ? "inactivity" : null;
+  }
+
+  if (isYesterdayUnlogged && isYesterdayPromptDue(state)) {
+    return "yesterday";
+  }
+
+  if (settings.yesterdayPromptShownOn === today) {
+    return null;
+  }
+
+  if (isWeekPromptDue(state)) {
+    return "week";
+  }
+
+  return settings.weekPromptShownOn !== today && isExportPromptDue(state) ? "export" : null;
 }
 
-function isMoveToYesterdayDue(state) {
+function isMovePromptDue({ checkInLocalTime, currentTime, settings, today }) {
   return (
-    state.checkInTime !== null &&
-    state.checkInTime < LATE_NIGHT_END_TIME &&
-    isYesterdayUnanswered(state)
+    checkInLocalTime?.date === today &&
+    checkInLocalTime.time < LATE_NIGHT_END_TIME &&
+    currentTime < MOVE_PROMPT_END_TIME &&
+    settings.movePromptDismissedOn !== today
   );
 }
 
-function isYesterdayPromptDue(state) {
-  return state.settings.firstLaunchDate < state.today && isYesterdayUnanswered(state);
-}
-
-function isInactivityPromptDue({ checkIns, today }) {
+function isFirstDayAfterInactivity({ checkIns, today }) {
   const hasHistory = checkIns.length > 0 && checkIns[0].date < today;
 
-  return hasHistory && sliceLastDays(checkIns, today, MIN_INACTIVE_DAYS + 1).length === 0;
+  return hasHistory && sliceLastDays(checkIns, addDays(today, -1), MIN_INACTIVE_DAYS).length === 0;
+}
+
+function isYesterdayPromptDue({ settings, today }) {
+  return (
+    settings.firstLaunchDate < today &&
+    settings.yesterdayPromptDismissedOn !== today &&
+    settings.movePromptDismissedOn !== today
+  );
 }
 
 function isWeekPromptDue({ checkIns, locale, settings, today }) {
   const startDate = getFirstDateOfWeek(today, locale.firstWeekday);
+  const previousWeekCheckIns = sliceWeek(checkIns, addDays(startDate, -DAYS_PER_WEEK));
 
   return (
     countDaysBetween(startDate, today) < WEEK_PROMPT_DAYS &&
-    (settings.weekPromptDismissedOn === null || settings.weekPromptDismissedOn < startDate) &&
-    sliceWeek(checkIns, addDays(startDate, -DAYS_PER_WEEK)).length > 0
+    previousWeekCheckIns.length > 0 &&
+    isUnsetOrBefore(settings.weekPromptDismissedOn, startDate) &&
+    (settings.weekPromptShownOn === today || isUnsetOrBefore(settings.weekPromptShownOn, startDate))
   );
 }
 
 function isExportPromptDue({ checkIns, settings, today }) {
+  const { exportPromptDismissedOn, exportPromptShownOn, lastExportStartedOn } = settings;
+  const startDate = addDays(today, 1 - EXPORT_PROMPT_INTERVAL_DAYS);
+
   return (
     checkIns.length >= MIN_CHECK_INS_FOR_EXPORT_PROMPT &&
-    [settings.lastExportStartedOn, settings.exportPromptDismissedOn].every(
-      (date) => date === null || countDaysBetween(date, today) >= EXPORT_PROMPT_INTERVAL_DAYS
-    )
+    isUnsetOrBefore(lastExportStartedOn, startDate) &&
+    isUnsetOrBefore(exportPromptDismissedOn, startDate) &&
+    (exportPromptShownOn === today || isUnsetOrBefore(exportPromptShownOn, startDate))
   );
 }
 
-function isYesterdayUnanswered({ checkIns, settings, today }) {
-  return (
-    findByDate(checkIns, addDays(today, -1)) === null &&
-    settings.yesterdayPromptDismissedOn !== today
-  );
+function isUnsetOrBefore(date, startDate) {
+  return date === null || date < startDate;
 }

@@ -147,6 +147,31 @@ describe("clearCheckIn", () => {
 
     expect(await readCheckIns(services.connection)).toEqual([CHECK_IN]);
   });
+
+  test("Undo keeps a check-in and note that were saved since", async () => {
+    const services = await createTestServices({ checkIns: [CHECK_IN] });
+    const { removedCheckIn } = await clearCheckIn(services, { date: TODAY });
+    await saveCheckIn(services, { date: TODAY, outcome: "good" });
+    await saveNote(services, { date: TODAY, note: "Newer" });
+
+    await reinsertCheckIn(services, removedCheckIn);
+
+    expect(await readCheckIns(services.connection)).toMatchObject([
+      { note: "Newer", outcome: "good" },
+    ]);
+  });
+
+  test("Undo returns the note to a newer check-in that has none", async () => {
+    const services = await createTestServices({ checkIns: [CHECK_IN] });
+    const { removedCheckIn } = await clearCheckIn(services, { date: TODAY });
+    await saveCheckIn(services, { date: TODAY, outcome: "good" });
+
+    await reinsertCheckIn(services, removedCheckIn);
+
+    expect(await readCheckIns(services.connection)).toMatchObject([
+      { note: CHECK_IN.note, outcome: "good" },
+    ]);
+  });
 });
 
 describe("moveCheckInToPreviousDate", () => {

@@ -10,13 +10,12 @@ describe("finishOnboarding", () => {
     services = await createTestServices({ isFreshInstall: true });
   });
 
-  test("stores the chosen settings and the first launch date", async () => {
-    await finishOnboarding(services, { weightUnit: "lb" });
+  test("stores onboardingDone and the first launch date", async () => {
+    await finishOnboarding(services);
 
     expect(await readSettings(services.connection)).toMatchObject({
       firstLaunchDate: "2027-01-21",
       onboardingDone: true,
-      weightUnit: "lb",
     });
   });
 

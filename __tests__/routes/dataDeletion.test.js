@@ -7,9 +7,20 @@ import { listRequests, resetSystemState } from "../../test/expoNotificationsMock
 import { renderApp, renderAppOnDevice } from "../../test/renderApp";
 import { waitUntilIdle } from "../../test/rendering";
 import { createSeededDevice, launchOnDevice } from "../../test/services";
-import { enterText, openTab, pressButton, skipOnboarding } from "../../test/steps";
+import { enterText, openTab, pressButton, queryButton, skipOnboarding } from "../../test/steps";
 
 jest.mock("expo-notifications", () => require("../../test/expoNotificationsMock"));
+
+test("withdraws an Undo that is still on offer", async () => {
+  await renderApp({ initialUrl: "/day/2027-01-21" });
+  await pressButton("Good day");
+  await pressButton("Clear");
+  expect(queryButton("Undo")).toBeOnTheScreen();
+
+  await deleteDataInSettings();
+
+  expect(queryButton("Undo")).toBeNull();
+});
 
 test("says so when files could not be removed", async () => {
   const { sharing } = await renderApp();

@@ -91,7 +91,7 @@ describe("export", () => {
 
     await pressButton(/^Backup file/);
 
-    expect(screen.getByText("Couldn't share the file, try again")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn’t share the file, try again")).toBeOnTheScreen();
   });
 });
 

@@ -115,7 +115,7 @@ test("a failed print is reported and can be retried", async () => {
   services.sharing.sharePdf.mockRejectedValueOnce(new Error("disk is full"));
   await pressButton("Share PDF");
 
-  expect(screen.getByText("Couldn't create the PDF, try again")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn’t create the PDF, try again")).toBeOnTheScreen();
   expect(getButton("Share PDF")).toBeEnabled();
 });
 

@@ -25,6 +25,28 @@ describe("adding", () => {
     expect(getButton("Today, 93.5 kg")).toBeOnTheScreen();
   });
 
+  test.each([
+    ["Keep editing", "/weight/entry"],
+    ["Discard", "/weight"],
+  ])("Close asks about typed text, and %s leads to %s", async (answer, expectedPathname) => {
+    enterText(INPUT_LABEL, "70");
+
+    await pressButton("Close");
+    await pressButton(answer);
+
+    expect(screen).toHavePathname(expectedPathname);
+  });
+
+  test("still saves and closes after Keep editing", async () => {
+    enterText(INPUT_LABEL, "70");
+    await pressButton("Close");
+    await pressButton("Keep editing");
+
+    await pressButton("Save");
+
+    expect(getButton("Today, 70.0 kg")).toBeOnTheScreen();
+  });
+
   test("saves on the picked date", async () => {
     enterText(INPUT_LABEL, "70");
     await pickDateTime(/^Date/, "2027-01-16");

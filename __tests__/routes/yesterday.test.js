@@ -29,6 +29,17 @@ describe("the question about yesterday", () => {
     expect(screen.getByLabelText("Current streak: 3 days")).toBeOnTheScreen();
   });
 
+  test("is followed by no other prompt on a Sunday", async () => {
+    await renderApp({
+      checkIns: createCheckIns({ "2027-01-15": "good" }),
+      now: "2027-01-17T20:00Z",
+    });
+
+    await pressButton("Yesterday was good");
+
+    expect(queryButton("Dismiss")).toBeNull();
+  });
+
   test("is not asked on the day of the first launch", async () => {
     await renderApp({ settings: { firstLaunchDate: "2027-01-21" } });
 

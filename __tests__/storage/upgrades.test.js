@@ -49,6 +49,12 @@ const ADDED_SETTINGS = {
     lastBackupOn: "2027-01-20",
     lastExportStartedOn: "2027-01-18",
   },
+  5: {
+    exportPromptShownOn: "2027-01-19",
+    movePromptDismissedOn: "2027-01-20",
+    weekPromptShownOn: "2027-01-18",
+    yesterdayPromptShownOn: "2027-01-19",
+  },
 };
 
 describe.each(SCHEMA_VERSIONS)("schema version %i", (version) => {

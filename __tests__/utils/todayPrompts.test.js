@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from "../../constants/defaultSettings";
-import { createCheckIns } from "../../test/builders";
+import { createCheckIns, createConsecutiveCheckIns } from "../../test/builders";
 import { selectTodayPrompt } from "../../utils/todayPrompts";
 
 test("asks about an unlogged yesterday that was the first launch date", () => {
@@ -37,6 +37,39 @@ test("offers no move onto a logged yesterday", () => {
   expect(selectPrompt({ checkInTime: "00:30", outcomesByDate })).toBeNull();
 });
 
+describe("after a check-in at 00:30", () => {
+  const options = { checkInTime: "00:30", outcomesByDate: { "2027-01-21": "good" } };
+
+  test("the move is no longer offered at noon", () => {
+    expect(selectPrompt({ ...options, currentTime: "12:00" })).toBe("yesterday");
+  });
+
+  test("the move is offered although the question about yesterday was dismissed", () => {
+    const settings = { yesterdayPromptDismissedOn: "2027-01-21" };
+
+    expect(selectPrompt({ ...options, settings })).toBe("moveToYesterday");
+  });
+
+  test("dismissing the move reveals no other prompt", () => {
+    expect(
+      selectPrompt({ ...options, settings: { movePromptDismissedOn: "2027-01-21" } })
+    ).toBeNull();
+  });
+});
+
+test.each([
+  [{ exportPromptShownOn: "2027-01-21" }, "export"],
+  [{ exportPromptShownOn: "2027-01-20" }, null],
+  [{ exportPromptShownOn: "2026-10-24" }, null],
+  [{ exportPromptShownOn: "2026-10-23" }, "export"],
+  [{ weekPromptShownOn: "2027-01-21" }, null],
+  [{ yesterdayPromptShownOn: "2027-01-21" }, null],
+])("with 30 check-ins and %p, selects %p", (settings, expectedName) => {
+  expect(selectPrompt({ checkIns: createConsecutiveCheckIns(30, "2027-01-20"), settings })).toBe(
+    expectedName
+  );
+});
+
 describe("the inactivity prompt", () => {
   test.each([
     ["2027-01-18", "yesterday"],
@@ -46,10 +79,10 @@ describe("the inactivity prompt", () => {
     expect(selectPrompt({ outcomesByDate: { [date]: "good" } })).toBe(expectedName);
   });
 
-  test("ends when today is logged", () => {
+  test("is followed by no other prompt when today is logged", () => {
     const outcomesByDate = { "2027-01-10": "good", "2027-01-21": "good" };
 
-    expect(selectPrompt({ outcomesByDate })).not.toBe("inactivity");
+    expect(selectPrompt({ checkInTime: "09:00", outcomesByDate })).toBeNull();
   });
 });
 
@@ -70,6 +103,13 @@ describe("the week prompt on a Sunday", () => {
     expect(selectPrompt({ ...options, settings: { weekPromptDismissedOn } })).toBe(expectedName);
   });
 
+  test("is not repeated on Monday", () => {
+    const outcomesByDate = { "2027-01-16": "good", "2027-01-17": "good" };
+    const settings = { weekPromptShownOn: "2027-01-17" };
+
+    expect(selectPrompt({ outcomesByDate, settings, today: "2027-01-18" })).toBeNull();
+  });
+
   test("does not offer a week without check-ins", () => {
     const settings = { yesterdayPromptDismissedOn: "2027-01-17" };
 
@@ -79,14 +119,17 @@ describe("the week prompt on a Sunday", () => {
 
 function selectPrompt({
   checkInTime = null,
+  currentTime = "11:59",
   firstWeekday = 0,
   outcomesByDate = {},
+  checkIns = createCheckIns(outcomesByDate),
   settings,
   today = "2027-01-21",
 }) {
   return selectTodayPrompt({
-    checkIns: createCheckIns(outcomesByDate),
-    checkInTime,
+    checkInLocalTime: checkInTime && { date: today, time: checkInTime },
+    checkIns,
+    currentTime,
     locale: { firstWeekday },
     settings: { ...DEFAULT_SETTINGS, firstLaunchDate: "2027-01-01", ...settings },
     today,

@@ -23,6 +23,7 @@ export default function TodayRoute() {
   const { editor, nextBadge, prompt, showsStreaks, summary, today } = useTodayViewModel();
   const { formatDate } = useDateFormatter();
   const { outcome, selectOutcome } = editor;
+  const isPromptAboutCheckIn = prompt?.name === "moveToYesterday";
   // With large text, a summary above the buttons would push them off the screen.
   const { isLargeText } = useLayoutMode();
   const summaryCard = (
@@ -45,8 +46,9 @@ export default function TodayRoute() {
         selectedOutcome={outcome}
       />
       {outcome || !prompt ? <OutcomeMessage outcome={outcome} /> : null}
-      {prompt ? <TodayPrompt prompt={prompt} /> : null}
+      {isPromptAboutCheckIn ? <TodayPrompt prompt={prompt} /> : null}
       {outcome ? <ReflectionCard editor={editor} key={today} /> : null}
+      {prompt && !isPromptAboutCheckIn ? <TodayPrompt prompt={prompt} /> : null}
       {isLargeText ? summaryCard : null}
       <NextBadgeCard badge={nextBadge} onOpenBadge={openBadge} />
     </Screen>

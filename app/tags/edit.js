@@ -1,27 +1,28 @@
 import { useLocalSearchParams } from "expo-router";
 import {
   Button,
+  DiscardQuestion,
   ErrorMessage,
   IconNote,
   ModalScreen,
   TextField,
   ThemedText,
-  usePopRoute,
 } from "../../components/ui";
 import { MAX_TAG_NAME_LENGTH } from "../../constants/limits";
 import { useTagForm } from "../../hooks/tags/useTagForm";
 
 export default function TagFormRoute() {
   const { date, tagId } = useLocalSearchParams();
-  const popRoute = usePopRoute();
-  const { errorMessage, isHidden, isNew, save, setText, text, toggleHidden } = useTagForm({
-    date,
-    onDone: popRoute,
-    tagId,
-  });
+  const { errorMessage, formExit, isHidden, isNew, save, setText, text, toggleHidden } = useTagForm(
+    {
+      date,
+      tagId,
+    }
+  );
 
   return (
-    <ModalScreen onClose={popRoute} title={isNew ? "New tag" : "Edit tag"}>
+    <ModalScreen onClose={formExit.requestExit} title={isNew ? "New tag" : "Edit tag"}>
+      <DiscardQuestion formExit={formExit} />
       <ThemedText aria-hidden variant="bodyStrong">
         Tag name
       </ThemedText>

@@ -1,15 +1,17 @@
 import { useLocalSearchParams } from "expo-router";
-import { ModalScreen, usePopRoute } from "../../components/ui";
+import { DiscardQuestion, ModalScreen } from "../../components/ui";
 import { WeightForm } from "../../components/weight";
 import { useWeightForm } from "../../hooks/weight/useWeightForm";
 
 export default function WeightEntryRoute() {
-  const { entryId } = useLocalSearchParams();
-  const popRoute = usePopRoute();
-  const form = useWeightForm({ entryId, onDone: popRoute });
+  const form = useWeightForm(useLocalSearchParams().entryId);
 
   return (
-    <ModalScreen onClose={popRoute} title={form.isNew ? "Add weight" : "Edit weight"}>
+    <ModalScreen
+      onClose={form.formExit.requestExit}
+      title={form.isNew ? "Add weight" : "Edit weight"}
+    >
+      <DiscardQuestion formExit={form.formExit} />
       <WeightForm form={form} />
     </ModalScreen>
   );

@@ -24,7 +24,7 @@ export default function BadgeDetail({ badge }) {
       </View>
       <BadgeDescription
         badge={badge}
-        status={isEarned ? `Earned ${formatDate(badge.earnedOnDate, "date")}` : "Still to come"}
+        status={isEarned ? `Earned ${formatDate(badge.earnedOnDate, "date")}` : "Not earned yet"}
       />
       <View style={styles.requirement}>
         {badge.kind === "comeback" ? (

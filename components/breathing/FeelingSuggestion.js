@@ -25,7 +25,7 @@ export default function FeelingSuggestion({ feeling: { icon, suggestion, title }
       {goodCheckIn ? (
         <Card>
           <ThemedText color="secondaryText" variant="overline">
-            {`What helped on ${formatDate(goodCheckIn.date, "shortDate")}`}
+            {`Your note from ${formatDate(goodCheckIn.date, "shortDate")}`}
           </ThemedText>
           <ThemedText>{goodCheckIn.note}</ThemedText>
         </Card>

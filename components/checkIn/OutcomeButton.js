@@ -32,7 +32,7 @@ export default function OutcomeButton({ isSelected, isTall, longPressAction, onP
     <GestureDetector gesture={longPressGesture} touchAction="pan-y">
       <View
         collapsable={false}
-        style={selectStyles(styles, { confirming: isConfirming, sideBySide: !isLargeText })}
+        style={selectStyles(styles, { selected: isSelected, sideBySide: !isLargeText })}
       >
         <Touchable
           accessibilityActions={
@@ -80,8 +80,9 @@ const styles = StyleSheet.create({
   },
   compact: { paddingLeft: SPACING.sm },
   compactLabel: { fontSize: 14 },
-  confirming: { zIndex: 1 },
   icons: { flexDirection: "row", justifyContent: "space-between", paddingRight: SPACING.md },
+  // Keeps the animation above the other button.
+  selected: { zIndex: 1 },
   sideBySide: { flex: 1 },
   tall: { minHeight: 132 },
 });

@@ -1,5 +1,7 @@
 import { Stack } from "expo-router";
 
+// On iOS 26, the default back swipe starts anywhere and competes with horizontal pan gestures.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 const MODAL_OPTIONS = { presentation: "modal" };
 const SHEET_OPTIONS = {
   animation: "none",
@@ -29,9 +31,9 @@ export default function RootStack({ hasImportFile, isOnboardingDone, isWeightEna
         <Stack.Screen name="summary" />
         <Stack.Screen name="support" />
         <Stack.Screen name="tags/index" />
-        <Stack.Screen name="week" />
+        <Stack.Screen name="week" options={EDGE_SWIPE_OPTIONS} />
         <Stack.Protected guard={isWeightEnabled}>
-          <Stack.Screen name="weight/index" />
+          <Stack.Screen name="weight/index" options={EDGE_SWIPE_OPTIONS} />
           <Stack.Screen name="weight/entry" options={MODAL_OPTIONS} />
         </Stack.Protected>
       </Stack.Protected>

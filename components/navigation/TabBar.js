@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { createThemedStyles } from "../../context/theme";
 import { LAYOUT, SPACING } from "../../design";
 import { Icon, selectStyles, ThemedText, Touchable } from "../ui";
@@ -25,6 +25,7 @@ export default function TabBar({ insets, navigation, state }) {
             isSelected={index === state.index}
             key={key}
             onSelect={navigation.navigate}
+            positionLabel={`tab, ${index + 1} of ${state.routes.length}`}
             routeName={name}
           />
         ))}
@@ -33,7 +34,7 @@ export default function TabBar({ insets, navigation, state }) {
   );
 }
 
-function TabButton({ isSelected, onSelect, routeName }) {
+function TabButton({ isSelected, onSelect, positionLabel, routeName }) {
   const styles = useStyles();
   const { icon, label } = TABS[routeName];
   const color = isSelected ? "text" : "secondaryText";
@@ -41,6 +42,8 @@ function TabButton({ isSelected, onSelect, routeName }) {
   return (
     <Touchable
       aria-selected={isSelected}
+      // iOS has no trait for the "tab" role.
+      aria-valuetext={Platform.OS === "ios" ? positionLabel : undefined}
       onPress={() => onSelect(routeName)}
       role="tab"
       style={styles.tab}

@@ -13,7 +13,7 @@ export default function WeightUnitChoice({ onChange, unit }) {
         onChange={onChange}
         options={OPTIONS}
         subtitle="Skip this if weighing doesn’t help you"
-        title="Weight log"
+        title="Weight tracking"
         value={unit}
       />
     </ListGroup>

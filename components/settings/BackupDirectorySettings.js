@@ -25,7 +25,11 @@ export default function BackupDirectorySettings({ directory: { choose, remove, u
   );
 }
 
-// An Android directory URI ends like "tree/primary%3ADocuments%2FLovage/".
+// A local directory's URI ends like "tree/primary%3ADocuments%2FLovage/". Other providers use ids.
 function getDirectoryName(uri) {
+  if (!uri.startsWith("content://com.android.externalstorage.documents/")) {
+    return "The folder you chose";
+  }
+
   return decodeURIComponent(uri).split(/[:/]/).findLast(Boolean);
 }

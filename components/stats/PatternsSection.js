@@ -38,7 +38,10 @@ export default function PatternsSection({ patterns, stats }) {
       />
       {afterChallengingDay.goodCount > 0 ? (
         <IllustratedCard illustration={<SceneIllustration name="mixed" size={56} />}>
-          <CardHeader description={describeComebacks(afterChallengingDay)} title="Coming back" />
+          <CardHeader
+            description={describeComebacks(afterChallengingDay)}
+            title="You have come back before"
+          />
         </IllustratedCard>
       ) : null}
     </>

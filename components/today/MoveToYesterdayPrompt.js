@@ -4,7 +4,7 @@ import PromptCard from "./PromptCard";
 export default function MoveToYesterdayPrompt({ onAccept, onDismiss }) {
   return (
     <PromptCard
-      message="It’s past midnight, so this was saved for today."
+      message="You checked in after midnight, so it was saved for today."
       onDismiss={onDismiss}
       title="Was this about yesterday?"
     >

@@ -84,7 +84,7 @@ function describeRecentDays({ hasCheckIns, recentCounts: { goodCount, loggedCoun
   }
 
   if (loggedCount > 0) {
-    return `${formatCount(loggedCount, "day")} noted in the last 7`;
+    return `${loggedCount} logged in the last 7`;
   }
 
   return hasCheckIns ? "Any day is a fine start" : "Your first day starts here";
@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 10,
     paddingVertical: 5,
   },
-  card: { gap: 0, paddingTop: SPACING.sm },
+  card: { gap: 0, paddingTop: SPACING.xxs },
   labelRow: { alignItems: "flex-end", columnGap: SPACING.xxs },
   stackedHeader: { paddingBottom: SPACING.xs },
 }));

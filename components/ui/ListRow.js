@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { SPACING } from "../../design";
 import Icon from "./Icon";
 import { layoutStyles } from "./layoutStyles";
@@ -56,13 +56,28 @@ export default function ListRow({
   }
 
   return (
-    <Touchable aria-expanded={isExpanded} onPress={onPress} style={[layoutStyles.row, styles.row]}>
+    <Touchable
+      accessibilityActions={listExpansionActions(isExpanded)}
+      aria-expanded={isExpanded}
+      onAccessibilityAction={onPress}
+      onPress={onPress}
+      style={[layoutStyles.row, styles.row]}
+    >
       {content}
       {accessory ?? (
         <Icon color="outline" name={isExpanded ? "chevronDown" : "chevronRight"} size={18} />
       )}
     </Touchable>
   );
+}
+
+// Android offers these actions for aria-expanded, but dispatches them only when they are declared.
+function listExpansionActions(isExpanded) {
+  if (Platform.OS !== "android" || isExpanded === undefined) {
+    return undefined;
+  }
+
+  return [{ name: isExpanded ? "collapse" : "expand" }];
 }
 
 const styles = StyleSheet.create({

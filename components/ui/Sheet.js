@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useWindowDimensions, View } from "react-native";
+import { useEffect, useState } from "react";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../context/theme";
@@ -18,20 +19,28 @@ export default function Sheet({ children }) {
   const { width: windowWidth } = useWindowDimensions();
   const keyboardHeight = useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0));
   const popRoute = usePopRoute();
+  const [hasOpened, setHasOpened] = useState(false);
   const marginHorizontal = Math.max(0, (windowWidth - LAYOUT.maxContentWidth) / 2);
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + SPACING.md;
 
+  // On Android, an input under a transparentModal route keeps its focus and the keyboard.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
-    <View onAccessibilityEscape={popRoute} style={layoutStyles.fill}>
+    // Fabric flattens a layout-only View, which would drop onAccessibilityEscape.
+    <View collapsable={false} onAccessibilityEscape={popRoute} style={layoutStyles.fill}>
       <BottomSheet
         // The default, true, hides the sheet's children from VoiceOver.
         accessibilityLabel={null}
         accessibilityRole={null}
         accessible={false}
-        backdropComponent={SheetBackdrop}
+        backdropComponent={hasOpened ? SheetBackdrop : OpeningSheetBackdrop}
         backgroundComponent={SheetBackground}
         enablePanDownToClose
         handleComponent={SheetHandle}
+        onChange={() => setHasOpened(true)}
         onClose={popRoute}
         style={{ marginHorizontal }}
         topInset={insets.top + SPACING.xs}
@@ -55,6 +64,11 @@ function SheetBackdrop(props) {
       opacity={0.55}
     />
   );
+}
+
+// The second tap of a double tap lands on the backdrop, and must not close the sheet.
+function OpeningSheetBackdrop(props) {
+  return <SheetBackdrop {...props} pressBehavior="none" />;
 }
 
 function SheetBackground({ style }) {

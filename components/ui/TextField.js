@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { TextInput } from "react-native";
+import { Platform, TextInput } from "react-native";
 import { createThemedStyles, useActiveColorScheme, useColors } from "../../context/theme";
 import { RADIUS, SPACING, TYPOGRAPHY } from "../../design";
 import { selectStyles } from "./selectStyles";
@@ -24,7 +24,9 @@ export default function TextField({ hasError = false, label, onBlur, style, ...i
       onBlur={handleBlur}
       onFocus={() => setIsFocused(true)}
       placeholderTextColor={colors.secondaryText}
-      selectionColor={colors.goodAccent}
+      // Android draws selectionColor without adding transparency.
+      selectionColor={Platform.OS === "android" ? `${colors.goodAccent}66` : colors.goodAccent}
+      selectionHandleColor={colors.good}
       style={[selectStyles(styles, "input", { focused: isFocused, invalid: hasError }), style]}
       {...inputProps}
     />

@@ -40,7 +40,9 @@ export default function WeekSummary({
           </View>
         </PeriodSwitcher>
       </Card>
-      <WeekCountsCard counts={counts} previousCounts={previousCounts} />
+      {counts.loggedCount > 0 ? (
+        <WeekCountsCard counts={counts} previousCounts={previousCounts} />
+      ) : null}
       {topTags.length > 0 ? <TopTagsCard groups={[{ tags: topTags }]} /> : null}
       {notedCheckIns.length > 0 ? <SectionLabel>Notes</SectionLabel> : null}
       {notedCheckIns.map((checkIn) => (

@@ -1,4 +1,5 @@
-const PICKED_DIRECTORY_URI = "content://documents/tree/primary%3ADocuments%2FLovage/";
+const PICKED_DIRECTORY_URI =
+  "content://com.android.externalstorage.documents/tree/primary%3ADocuments%2FLovage/";
 
 /** A backupStorage in memory. Each directory exposes its files as `textsByName`. */
 export function createFakeBackupStorage({ canPickDirectory = true } = {}) {

@@ -10,7 +10,7 @@ export const states = [
     name: "day-good",
     path,
     scenario: "typical",
-    steps: [pressButton(/January 17,/), waitForText("What helped this day?")],
+    steps: [pressButton(/January 17,/), waitForText("What helped that day?")],
   },
   {
     name: "day-challenging",

@@ -20,6 +20,11 @@ export const states = [
     scenario: "typical",
     steps: [swipeButtonLeft(/Jan 18/), pressButton("Delete"), waitForText("Undo")],
   },
+  {
+    name: "discard-question",
+    scenario: "typical",
+    steps: [pressButton("Add"), fillField("Weight in kg", "68"), pressButton("Close")],
+  },
   { name: "add", scenario: "typical", steps: [pressButton("Add")] },
   {
     name: "add-invalid",

@@ -5,7 +5,7 @@ import { useSingleFlight } from "../useSingleFlight";
 
 /** Returns a function that opens the file picker, and then the import screen for the chosen file. */
 export function usePickImportFile() {
-  const runPickImportFile = useAction(pickImportFile, "Couldn't open your files, try again");
+  const runPickImportFile = useAction(pickImportFile, "Couldn’t open your files, try again");
 
   return useSingleFlight(async () => {
     const { result: file } = await runPickImportFile();

@@ -23,7 +23,11 @@ export function useReminderResponses() {
     const today = services.clock.getToday();
     const dateLabel = formatDate(date, "weekdayAndDate");
 
-    if (!isInEditWindow(date, today)) {
+    if (date > today) {
+      showToast({
+        message: `${dateLabel} hasn’t started where you are now, so nothing was saved.`,
+      });
+    } else if (!isInEditWindow(date, today)) {
       showToast({
         message: `That reminder was for ${dateLabel}. Only the last seven days can be logged, so nothing was saved.`,
       });

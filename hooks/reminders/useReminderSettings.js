@@ -13,7 +13,7 @@ export function useReminderSettings() {
     daysUntilNext: useAppStore(countDaysUntilNextReminder),
     isBlocked: useSetting("reminderBlocked"),
     isEnabled: useSetting("reminderEnabled"),
-    openSystemSettings: useAction(openSystemSettings, "Couldn't open your phone’s settings"),
+    openSystemSettings: useAction(openSystemSettings, "Couldn’t open your phone’s settings"),
     setEnabled: useSaveAction(setReminderEnabled),
     setTime,
     time,

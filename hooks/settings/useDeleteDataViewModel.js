@@ -7,12 +7,18 @@ import { useAppStore } from "../useAppStore";
 import { useSingleFlight } from "../useSingleFlight";
 import { useShareAction } from "./useShareAction";
 
+const CONFIRMATION_WORD = "DELETE";
+
 export function useDeleteDataViewModel() {
   const showToast = useShowToast();
   const runDeleteAllData = useSaveAction(deleteAllData);
   const [confirmationText, setConfirmationText] = useState("");
+  const typedWord = confirmationText.trim();
+  const isConfirmed = typedWord === CONFIRMATION_WORD;
 
   async function deleteData() {
+    // An Undo that is still on offer would write its record back.
+    showToast(null);
     const { result } = await runDeleteAllData();
 
     if (result?.hasPendingFiles) {
@@ -28,7 +34,8 @@ export function useDeleteDataViewModel() {
     confirmationText,
     deleteData: useSingleFlight(deleteData),
     exportBackup: useShareAction(shareBackup),
-    isConfirmed: confirmationText.trim() === "DELETE",
+    isConfirmed,
+    needsCapitals: !isConfirmed && typedWord.toUpperCase() === CONFIRMATION_WORD,
     setConfirmationText,
     weightEntryCount: useAppStore((state) => state.weightEntries.length),
   };

@@ -13,7 +13,7 @@ export function useSummaryViewModel() {
   const [includesNotes, setIncludesNotes] = useState(false);
   const [includesWeight, setIncludesWeight] = useState(false);
   const [isSharing, setIsSharing] = useState(false);
-  const runShareReport = useAction(shareReport, "Couldn't create the PDF, try again");
+  const runShareReport = useAction(shareReport, "Couldn’t create the PDF, try again");
   const report = periodChoice.errorMessage
     ? null
     : buildReport(state, { includesNotes, includesWeight, period: periodChoice.period });

@@ -4,9 +4,10 @@ import { useServices } from "../../context/services";
 import { parseTagName } from "../../utils/tags";
 import { useSaveAction } from "../useAction";
 import { useTags } from "../useAppStore";
+import { useFormExit } from "../useFormExit";
 
-/** Edits the tag with tagId, or adds one and selects it on date. Calls onDone after a change. */
-export function useTagForm({ date, onDone, tagId }) {
+/** Edits the tag with tagId, or adds one and selects it on date. */
+export function useTagForm({ date, tagId }) {
   const { createId } = useServices();
   const tags = useTags();
   const runSaveTag = useSaveAction(saveTag);
@@ -15,6 +16,7 @@ export function useTagForm({ date, onDone, tagId }) {
   );
   const [text, setText] = useState(tag.name);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const formExit = useFormExit(text !== tag.name);
   const { errorMessage, name } = parseTagName(text, tags, tag.id);
 
   async function submit(isHidden) {
@@ -27,12 +29,13 @@ export function useTagForm({ date, onDone, tagId }) {
     const { isSuccess } = await runSaveTag({ date, id: tag.id, isHidden, name });
 
     if (isSuccess) {
-      onDone();
+      formExit.exitAfterSave();
     }
   }
 
   return {
     errorMessage: wasSubmitted ? errorMessage : undefined,
+    formExit,
     isHidden: tag.isHidden,
     isNew: tag.name === "",
     save: () => submit(tag.isHidden),

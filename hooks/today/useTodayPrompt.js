@@ -2,26 +2,23 @@ import { router } from "expo-router";
 import { moveCheckInToPreviousDate } from "../../actions/checkIns";
 import { shareBackup } from "../../actions/exports";
 import { updateSettings } from "../../actions/settings";
-import { useServices } from "../../context/services";
 import { useShowToast } from "../../context/toast";
 import { addDays } from "../../utils/localDates";
-import { selectTodayPrompt } from "../../utils/todayPrompts";
 import { useCheckInAction } from "../checkIn/useCheckInAction";
 import { useSaveOutcome } from "../checkIn/useSaveOutcome";
 import { useShareAction } from "../settings/useShareAction";
 import { useSaveAction } from "../useAction";
-import { useAppStore, useToday } from "../useAppStore";
+import { useToday } from "../useAppStore";
+import { useDuePrompt } from "./useDuePrompt";
 
 /** Returns { accept, dismiss, name } for the prompt that is due, or null. */
 export function useTodayPrompt({ checkIn, noteDraft }) {
-  const { clock } = useServices();
   const today = useToday();
-  const checkInTime = checkIn ? clock.getLocalTime(new Date(checkIn.createdAt)).time : null;
-  const name = useAppStore((state) => selectTodayPrompt({ ...state, checkInTime }));
+  const name = useDuePrompt(checkIn?.createdAt);
   const showToast = useShowToast();
   const saveOutcome = useSaveOutcome();
-  const runMoveCheckIn = useCheckInAction(moveCheckInToPreviousDate);
   const exportBackup = useShareAction(shareBackup);
+  const runMoveCheckIn = useCheckInAction(moveCheckInToPreviousDate);
   const runUpdateSettings = useSaveAction(updateSettings);
 
   async function moveToYesterday() {
@@ -33,29 +30,25 @@ export function useTodayPrompt({ checkIn, noteDraft }) {
     }
   }
 
-  function dismissYesterdayPrompts() {
-    runUpdateSettings({ yesterdayPromptDismissedOn: today });
-  }
-
-  function dismissWeekPrompt() {
-    runUpdateSettings({ weekPromptDismissedOn: today });
+  function saveDismissal(settingName) {
+    runUpdateSettings({ [settingName]: today });
   }
 
   function openWeek() {
     router.navigate("/week");
-    dismissWeekPrompt();
+    saveDismissal("weekPromptDismissedOn");
   }
 
   const handlersByName = {
-    export: {
-      accept: exportBackup,
-      dismiss: () => runUpdateSettings({ exportPromptDismissedOn: today }),
+    export: { accept: exportBackup, dismiss: () => saveDismissal("exportPromptDismissedOn") },
+    moveToYesterday: {
+      accept: moveToYesterday,
+      dismiss: () => saveDismissal("movePromptDismissedOn"),
     },
-    moveToYesterday: { accept: moveToYesterday, dismiss: dismissYesterdayPrompts },
-    week: { accept: openWeek, dismiss: dismissWeekPrompt },
+    week: { accept: openWeek, dismiss: () => saveDismissal("weekPromptDismissedOn") },
     yesterday: {
       accept: (outcome) => saveOutcome(addDays(today, -1), outcome),
-      dismiss: dismissYesterdayPrompts,
+      dismiss: () => saveDismissal("yesterdayPromptDismissedOn"),
     },
   };
 

@@ -5,10 +5,11 @@ import { parseWeightInput } from "../../utils/weightInput";
 import { formatWeightNumber } from "../../utils/weightUnits";
 import { useSaveAction } from "../useAction";
 import { useSetting, useToday } from "../useAppStore";
+import { useFormExit } from "../useFormExit";
 import { useDeleteWeightEntry } from "./useDeleteWeightEntry";
 
-/** Edits the entry with entryId, or adds one when there is none. Calls onDone after a change. */
-export function useWeightForm({ entryId, onDone }) {
+/** Edits the entry with entryId, or adds one when there is none. */
+export function useWeightForm(entryId) {
   const services = useServices();
   const today = useToday();
   const unit = useSetting("weightUnit");
@@ -20,6 +21,7 @@ export function useWeightForm({ entryId, onDone }) {
   const [text, setText] = useState(initialText);
   const [date, setDate] = useState(entry.date);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const formExit = useFormExit(text !== initialText);
 
   // Unchanged text keeps the stored value, which has more precision than is displayed.
   const { errorMessage, valueKg } =
@@ -39,19 +41,20 @@ export function useWeightForm({ entryId, onDone }) {
     const { isSuccess } = await runSaveEntry({ ...entry, date, valueKg });
 
     if (isSuccess) {
-      onDone();
+      formExit.exitAfterSave();
     }
   }
 
   async function remove() {
     if (await deleteEntry(entry)) {
-      onDone();
+      formExit.exitAfterSave();
     }
   }
 
   return {
     date,
     errors: wasSubmitted ? errors : {},
+    formExit,
     isNew,
     remove,
     setDate,

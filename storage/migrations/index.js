@@ -2,7 +2,7 @@ import { INITIAL_SCHEMA } from "./001-initial-schema";
 import { REMINDER_STATE } from "./002-reminder-state";
 import { TAGS } from "./003-tags";
 import { BACKUPS_AND_LOCK } from "./004-backups-and-lock";
-import { PENDING_DELETIONS } from "./005-pending-deletions";
+import { DELETIONS_AND_PROMPTS } from "./005-deletions-and-prompts";
 
 /** MIGRATIONS[n] upgrades schema version n to n + 1. Append only: a released entry never changes. */
 export const MIGRATIONS = [
@@ -10,7 +10,7 @@ export const MIGRATIONS = [
   REMINDER_STATE,
   TAGS,
   BACKUPS_AND_LOCK,
-  PENDING_DELETIONS,
+  DELETIONS_AND_PROMPTS,
 ];
 
 export class NewerSchemaError extends Error {

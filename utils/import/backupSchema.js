@@ -63,16 +63,20 @@ const SettingsSchema = v.partial(
     appLockEnabled: v.boolean(),
     diagnosticsEnabled: v.boolean(),
     exportPromptDismissedOn: v.nullable(DateSchema),
+    exportPromptShownOn: v.nullable(DateSchema),
     firstLaunchDate: DateSchema,
     lastExportStartedOn: v.nullable(DateSchema),
+    movePromptDismissedOn: v.nullable(DateSchema),
     onboardingDone: v.boolean(),
     reminderEnabled: v.boolean(),
     reminderTime: v.pipe(v.string(), v.isoTime()),
     showStreaks: v.boolean(),
     weekPromptDismissedOn: v.nullable(DateSchema),
+    weekPromptShownOn: v.nullable(DateSchema),
     weightEnabled: v.boolean(),
     weightUnit: v.picklist(WEIGHT_UNITS),
     yesterdayPromptDismissedOn: v.nullable(DateSchema),
+    yesterdayPromptShownOn: v.nullable(DateSchema),
   })
 );
 

@@ -1,4 +1,5 @@
 import { groupItems, indexItems } from "../collections";
+import { fillMissingDetails } from "../notes";
 import { countTagUses, includeBuiltInTags } from "../tags";
 import { foldText } from "../textFolding";
 
@@ -92,11 +93,7 @@ function matchCheckIns(localCheckIns, importedCheckIns, localIdsByImportedId) {
     }
 
     // An import never erases: where the file has no note or no tags, the local ones stay.
-    const imported = {
-      ...checkIn,
-      note: checkIn.note ?? local.note,
-      tagIds: tagIds.length > 0 ? tagIds : local.tagIds,
-    };
+    const imported = fillMissingDetails({ ...checkIn, tagIds }, local);
 
     if (!hasSameContent(local, imported)) {
       conflicts.push({ imported, local });

@@ -1,3 +1,0 @@
-export const PENDING_DELETIONS = `
-  CREATE TABLE pending_deletions (fileKind TEXT PRIMARY KEY) STRICT;
-`;
