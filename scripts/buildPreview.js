@@ -4,7 +4,7 @@ const { runExpo } = require("./runExpo");
 
 runExpo(DEV_DIRECTORY, [
   "export",
+  ...process.argv.slice(2),
   "--platform=web",
   `--output-dir=${PREVIEW_DIRECTORY}`,
-  ...process.argv.slice(2),
 ]);

@@ -1,8 +1,8 @@
 const { runNode } = require("./runNode");
 
 /** Runs Expo CLI on projectDirectory, without needing a network or an account. */
-function runExpo(projectDirectory, [command, ...options], { isInteractive = false } = {}) {
-  runNode([require.resolve("expo/bin/cli"), command, projectDirectory, ...options], {
+function runExpo(projectDirectory, cliArguments, { isInteractive = false } = {}) {
+  runNode([require.resolve("expo/bin/cli"), ...cliArguments, projectDirectory], {
     EXPO_NO_TELEMETRY: "1",
     EXPO_OFFLINE: "1",
     // Headless mode skips the optional debugger download, but it also hides the QR code.
