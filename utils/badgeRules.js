@@ -6,20 +6,21 @@ import { calculateBestStreak, calculateCurrentStreak } from "./streaks";
 
 /** Returns the definitions whose threshold is met by today and that are not in earnedBadges. */
 export function findNewBadges({ bestStreak, checkIns, earnedBadges, today }) {
-  const totals = countTotalsByKind(checkIns, today, bestStreak);
+  const history = sliceUntil(checkIns, today);
   const earnedIds = new Set(earnedBadges.map(({ badgeId }) => badgeId));
 
   return BADGE_DEFINITIONS.filter(
-    ({ id, kind, threshold }) => !earnedIds.has(id) && totals[kind] >= threshold
+    (badge) =>
+      !earnedIds.has(badge.id) && measureProgress(badge, history, bestStreak) >= badge.threshold
   );
 }
 
 /** Returns the first date on which checkIns meet the threshold of badge, or null. */
-export function findThresholdDate(checkIns, { kind, threshold }) {
+export function findThresholdDate(checkIns, badge) {
   const index = findPartitionIndex(checkIns, ({ date }) => {
-    const totals = countTotalsByKind(checkIns, date, calculateBestStreak(checkIns, date));
+    const history = sliceUntil(checkIns, date);
 
-    return totals[kind] >= threshold;
+    return measureProgress(badge, history, calculateBestStreak(history, date)) >= badge.threshold;
   });
 
   return checkIns[index]?.date ?? null;
@@ -27,7 +28,8 @@ export function findThresholdDate(checkIns, { kind, threshold }) {
 
 /** Returns every definition with its earnedOnDate (null while locked) and progress. */
 export function listBadgeStatuses({ checkIns, earnedBadges, today }) {
-  const totals = countTotalsByKind(checkIns, today, calculateCurrentStreak(checkIns, today));
+  const history = sliceUntil(checkIns, today);
+  const currentStreak = calculateCurrentStreak(history, today);
 
   return BADGE_DEFINITIONS.map((badge) => {
     const earnedBadge = earnedBadges.find(({ badgeId }) => badgeId === badge.id);
@@ -35,7 +37,9 @@ export function listBadgeStatuses({ checkIns, earnedBadges, today }) {
     return {
       ...badge,
       earnedOnDate: earnedBadge?.earnedOnDate ?? null,
-      progress: earnedBadge ? badge.threshold : Math.min(totals[badge.kind], badge.threshold),
+      progress: earnedBadge
+        ? badge.threshold
+        : Math.min(measureProgress(badge, history, currentStreak), badge.threshold),
     };
   });
 }
@@ -61,13 +65,16 @@ function countRemainingDays({ progress, threshold }) {
   return threshold - progress;
 }
 
-function countTotalsByKind(checkIns, endDate, streakLength) {
-  const history = sliceUntil(checkIns, endDate);
-
-  return {
-    comeback: countOutcomesAfterChallengingDay(history).goodCount,
-    streak: streakLength,
-    totalGood: countOutcomes(history).goodCount,
-    totalLogged: history.length,
-  };
+/** Returns how far history has come towards the threshold of badge. */
+function measureProgress({ kind }, history, streakLength) {
+  switch (kind) {
+    case "comeback":
+      return countOutcomesAfterChallengingDay(history).goodCount;
+    case "totalGood":
+      return countOutcomes(history).goodCount;
+    case "totalLogged":
+      return history.length;
+    default:
+      return streakLength;
+  }
 }

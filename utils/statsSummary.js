@@ -5,10 +5,9 @@ import { getMonth, getWeekday, listMonths, listWeekdays } from "./localDates";
 import { countOutcomes } from "./outcomeCounts";
 import { calculateBestStreak, calculateCurrentStreak } from "./streaks";
 
-/** Returns the figures of the Stats tab. Every group of counts is a result of countOutcomes. */
-export function summarizeStats({ checkIns, firstWeekday, maxStreakLength, today }) {
+/** Returns the totals of the Stats tab. Every group of counts is a result of countOutcomes. */
+export function summarizeStats({ checkIns, maxStreakLength, today }) {
   const history = sliceUntil(checkIns, today);
-  const months = listMonths(getMonth(getHistoryStartDate(history, today)), getMonth(today));
 
   return {
     allTime: countOutcomes(history),
@@ -16,9 +15,14 @@ export function summarizeStats({ checkIns, firstWeekday, maxStreakLength, today 
     currentStreak: calculateCurrentStreak(history, today),
     last7Days: countOutcomes(sliceLastDays(history, today, 7)),
     last30Days: countOutcomes(sliceLastDays(history, today, 30)),
-    months: months.map((month) => ({ month, ...countOutcomes(sliceMonth(history, month)) })),
-    weekdays: countOutcomesByWeekday(history, firstWeekday),
   };
+}
+
+/** Returns { month, ...counts } for every month from that of the first check-in to that of today. */
+export function countOutcomesByMonth(checkIns, today) {
+  const months = listMonths(getMonth(getHistoryStartDate(checkIns, today)), getMonth(today));
+
+  return months.map((month) => ({ month, ...countOutcomes(sliceMonth(checkIns, month)) }));
 }
 
 /** Returns { weekday, ...counts } for the seven weekdays, starting with firstWeekday. */

@@ -1,6 +1,6 @@
 import { GOOD } from "../constants/outcomes";
 import { findByDate, sliceUntil } from "./datedRecords";
-import { addDays, toEpochDay } from "./localDates";
+import { addDays, countDaysBetween, toEpochDay } from "./localDates";
 
 /** Counts good days back from today, or from yesterday while today has no check-in. */
 export function calculateCurrentStreak(checkIns, today) {
@@ -33,16 +33,20 @@ export function calculateStreakEndingOn(checkIns, endDate) {
  * record, which survives later edits) when that is larger.
  */
 export function calculateBestStreak(checkIns, today, maxStreakLength = 0) {
+  const history = sliceUntil(checkIns, today);
   let bestLength = maxStreakLength;
-  let runLength = 0;
-  let lastGoodEpochDay = -Infinity;
+  let adjacentGoodCount = 0;
 
-  for (const { date, outcome } of sliceUntil(checkIns, today)) {
-    if (outcome === GOOD) {
-      const epochDay = toEpochDay(date);
-      runLength = epochDay === lastGoodEpochDay + 1 ? runLength + 1 : 1;
-      bestLength = Math.max(bestLength, runLength);
-      lastGoodEpochDay = epochDay;
+  for (let index = 0; index < history.length; index += 1) {
+    const { date, outcome } = history[index];
+    adjacentGoodCount = outcome === GOOD ? adjacentGoodCount + 1 : 0;
+
+    // The record grows when the last bestLength + 1 check-ins are good and skip no date.
+    if (
+      adjacentGoodCount > bestLength &&
+      countDaysBetween(history[index - bestLength].date, date) === bestLength
+    ) {
+      bestLength += 1;
     }
   }
 

@@ -1,7 +1,11 @@
 import { createCheckIns, createConsecutiveCheckIns } from "../../test/builders";
-import { countOutcomesByWeekday, summarizeStats } from "../../utils/statsSummary";
+import {
+  countOutcomesByMonth,
+  countOutcomesByWeekday,
+  summarizeStats,
+} from "../../utils/statsSummary";
 
-const OPTIONS = { firstWeekday: 0, maxStreakLength: 0, today: "2027-01-21" };
+const OPTIONS = { maxStreakLength: 0, today: "2027-01-21" };
 
 test("every rate is null without check-ins", () => {
   expect(summarizeStats({ ...OPTIONS, checkIns: [] })).toMatchObject({
@@ -41,7 +45,7 @@ test("bestStreak is at least maxStreakLength", () => {
 test("a month without check-ins has a null rate, not 0", () => {
   const checkIns = createCheckIns({ "2026-11-30": "challenging", "2027-01-01": "good" });
 
-  expect(summarizeStats({ ...OPTIONS, checkIns }).months).toMatchObject([
+  expect(countOutcomesByMonth(checkIns, "2027-01-21")).toMatchObject([
     { goodRate: 0, month: "2026-11" },
     { goodRate: null, month: "2026-12" },
     { goodRate: 1, month: "2027-01" },

@@ -8,7 +8,7 @@ import {
   SummaryCard,
   TodayPrompt,
 } from "../../components/today";
-import { Screen, TitleBar, useLayoutMode } from "../../components/ui";
+import { DeferredMount, Screen, TitleBar, useLayoutMode } from "../../components/ui";
 import { CHALLENGING, GOOD } from "../../constants/outcomes";
 import { useDateFormatter } from "../../context/locale";
 import { openBadge, openDay } from "../../hooks/navigation";
@@ -19,7 +19,16 @@ const UNLOGGED_TITLE = "How was today?";
 const ALL_TITLES = [UNLOGGED_TITLE, ...Object.values(TITLES)];
 const CLEAR_TODAY_ACTION = { label: "Clear today", onPress: () => router.navigate("/clear-today") };
 
+// Only the content subscribes to the store, so a tap or keystroke does not render the scroll view.
 export default function TodayRoute() {
+  return (
+    <Screen hasTextInput isTab>
+      <TodayContent />
+    </Screen>
+  );
+}
+
+function TodayContent() {
   const { editor, nextBadge, prompt, showsStreaks, summary, today } = useTodayViewModel();
   const { formatDate } = useDateFormatter();
   const { outcome, selectOutcome } = editor;
@@ -31,7 +40,7 @@ export default function TodayRoute() {
   );
 
   return (
-    <Screen hasTextInput isTab>
+    <>
       <TitleBar
         action={<BreatheButton onPress={() => router.navigate("/breathe")} />}
         alternativeTitles={ALL_TITLES}
@@ -47,10 +56,14 @@ export default function TodayRoute() {
       />
       {outcome || !prompt ? <OutcomeMessage outcome={outcome} /> : null}
       {isPromptAboutCheckIn ? <TodayPrompt prompt={prompt} /> : null}
-      {outcome ? <ReflectionCard editor={editor} key={today} /> : null}
+      {outcome ? (
+        <DeferredMount key={today}>
+          <ReflectionCard editor={editor} />
+        </DeferredMount>
+      ) : null}
       {prompt && !isPromptAboutCheckIn ? <TodayPrompt prompt={prompt} /> : null}
       {isLargeText ? summaryCard : null}
       <NextBadgeCard badge={nextBadge} onOpenBadge={openBadge} />
-    </Screen>
+    </>
   );
 }

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { OUTCOME_LABELS } from "../../constants/outcomes";
 import { useColors } from "../../context/theme";
 import { OUTCOME_COLORS, RADIUS, SPACING } from "../../design";
-import { Icon, selectStyles, ThemedText, Touchable, useLayoutMode } from "../ui";
+import { DeferredMount, Icon, selectStyles, ThemedText, Touchable, useLayoutMode } from "../ui";
 import ConfirmationAnimation from "./ConfirmationAnimation";
+import LongPressArea from "./LongPressArea";
 
 /** longPressAction, { label, onPress }, is available while the button is selected. */
 export default function OutcomeButton({ isSelected, isTall, longPressAction, onPress, outcome }) {
@@ -14,58 +14,61 @@ export default function OutcomeButton({ isSelected, isTall, longPressAction, onP
   const [isConfirmationPending, setIsConfirmationPending] = useState(false);
   const { accent, container, fill, onFill } = OUTCOME_COLORS[outcome];
   const availableAction = isSelected ? longPressAction : null;
-  // isSelected follows the committed state, so a failed save plays no animation.
-  const isConfirming = isConfirmationPending && isSelected;
 
   function handlePress() {
     setIsConfirmationPending(true);
     onPress();
   }
 
-  const longPressGesture = Gesture.LongPress()
-    .withTestId(`${outcome}-long-press`)
-    .enabled(Boolean(availableAction))
-    .runOnJS(true)
-    .onStart(() => availableAction?.onPress());
-
   return (
-    <GestureDetector gesture={longPressGesture} touchAction="pan-y">
-      <View
-        collapsable={false}
-        style={selectStyles(styles, { selected: isSelected, sideBySide: !isLargeText })}
+    // Without collapsable={false}, a change of zIndex would re-parent the focused native view.
+    <View
+      collapsable={false}
+      style={selectStyles(styles, { selected: isSelected, sideBySide: !isLargeText })}
+    >
+      <Touchable
+        accessibilityActions={
+          availableAction ? [{ label: availableAction.label, name: "longpress" }] : []
+        }
+        accessibilityState={{ selected: isSelected }}
+        onAccessibilityAction={availableAction?.onPress}
+        onPress={handlePress}
+        style={[
+          selectStyles(styles, "button", { compact: isCompact, tall: isTall && !isCompact }),
+          { backgroundColor: colors[isSelected ? fill : container] },
+        ]}
       >
-        <Touchable
-          accessibilityActions={
-            availableAction ? [{ label: availableAction.label, name: "longpress" }] : []
-          }
-          accessibilityState={{ selected: isSelected }}
-          onAccessibilityAction={availableAction?.onPress}
-          onPress={handlePress}
-          style={[
-            selectStyles(styles, "button", { compact: isCompact, tall: isTall && !isCompact }),
-            { backgroundColor: colors[isSelected ? fill : container] },
-          ]}
+        <View style={styles.icons}>
+          <Icon color={isSelected ? onFill : accent} name={outcome} size={isTall ? 32 : 26} />
+          {isSelected ? (
+            <DeferredMount>
+              <Icon color={onFill} name="checkCircle" size={24} />
+            </DeferredMount>
+          ) : null}
+        </View>
+        <ThemedText
+          color={isSelected ? onFill : "text"}
+          style={isCompact && styles.compactLabel}
+          variant="heading"
         >
-          <View style={styles.icons}>
-            <Icon color={isSelected ? onFill : accent} name={outcome} size={isTall ? 32 : 26} />
-            {isSelected ? <Icon color={onFill} name="checkCircle" size={24} /> : null}
-          </View>
-          <ThemedText
-            color={isSelected ? onFill : "text"}
-            style={isCompact && styles.compactLabel}
-            variant="heading"
-          >
-            {OUTCOME_LABELS[outcome]}
-          </ThemedText>
-        </Touchable>
-        {isConfirming ? (
+          {OUTCOME_LABELS[outcome]}
+        </ThemedText>
+        {availableAction ? (
+          <DeferredMount>
+            <LongPressArea onLongPress={availableAction.onPress} testId={`${outcome}-long-press`} />
+          </DeferredMount>
+        ) : null}
+      </Touchable>
+      {/* isSelected follows the committed state, so a failed save plays no animation. */}
+      {isConfirmationPending && isSelected ? (
+        <DeferredMount>
           <ConfirmationAnimation
             onFinish={() => setIsConfirmationPending(false)}
             outcome={outcome}
           />
-        ) : null}
-      </View>
-    </GestureDetector>
+        </DeferredMount>
+      ) : null}
+    </View>
   );
 }
 

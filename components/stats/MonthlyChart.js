@@ -8,7 +8,7 @@ const MAX_MONTHS_WITH_MONTH_LABELS = 18;
 const SUMMARY_MONTH_COUNT = 12;
 const X_PADDING_RATIO = 0.06;
 
-/** months is the field of that name from summarizeStats. */
+/** months is the result of countOutcomesByMonth. */
 export default function MonthlyChart({ months }) {
   const { formatDate } = useDateFormatter();
   const layoutMode = useLayoutMode();

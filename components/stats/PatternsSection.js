@@ -8,8 +8,8 @@ import MonthlyChart from "./MonthlyChart";
 import TagPatternList from "./TagPatternList";
 import WeekdayChart from "./WeekdayChart";
 
-/** patterns is the result of summarizePatterns, and stats that of summarizeStats. */
-export default function PatternsSection({ patterns, stats }) {
+/** Takes the result of usePatterns. */
+export default function PatternsSection({ months, patterns, weekdays }) {
   const { afterChallengingDay, tagPatterns, topTags, weekdayPatterns } = patterns;
 
   return (
@@ -23,11 +23,11 @@ export default function PatternsSection({ patterns, stats }) {
           }
           title="By weekday"
         />
-        <WeekdayChart weekdays={stats.weekdays} />
+        <WeekdayChart weekdays={weekdays} />
       </Card>
       <Card>
         <CardHeader title="By month" />
-        <MonthlyChart months={stats.months} />
+        <MonthlyChart months={months} />
       </Card>
       <TagPatternList patterns={tagPatterns} />
       <TopTagsCard

@@ -1,13 +1,15 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { rankTagsForCheckIn } from "../../utils/tags";
 import { Button, Chip, layoutStyles } from "../ui";
 
 const COLLAPSED_TAG_COUNT = 4;
 
-/** tags is the result of rankTagsForCheckIn. Selected tags are visible even while collapsed. */
-export default function TagPicker({ onAddTag, onToggleTag, tags }) {
+/** Offers the tags for checkIn, ranked by their use in checkIns. Selected ones always show. */
+export default function TagPicker({ checkIn, checkIns, onAddTag, onToggleTag, tags }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleTags = tags.filter(
+  const rankedTags = rankTagsForCheckIn(checkIn, checkIns, tags);
+  const visibleTags = rankedTags.filter(
     (tag, index) => isExpanded || tag.isSelected || index < COLLAPSED_TAG_COUNT
   );
 
@@ -21,7 +23,7 @@ export default function TagPicker({ onAddTag, onToggleTag, tags }) {
           onPress={() => onToggleTag(tag)}
         />
       ))}
-      {visibleTags.length < tags.length ? (
+      {visibleTags.length < rankedTags.length ? (
         <Button isPill label="More…" onPress={() => setIsExpanded(true)} variant="plain" />
       ) : (
         <Button icon="plus" isPill label="New tag" onPress={onAddTag} variant="plain" />

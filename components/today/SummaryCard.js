@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { createThemedStyles } from "../../context/theme";
 import { LAYOUT, RADIUS, SPACING, TYPOGRAPHY } from "../../design";
@@ -10,6 +11,8 @@ export default function SummaryCard({ onOpenDay, showsStreaks, summary }) {
   const styles = useStyles();
   const { isCompact, isLargeText } = useLayoutMode();
   const { accessibleName, label, value } = getHeadline(summary, showsStreaks);
+  // The plant grows a frame after the number changes, so that it does not delay the number.
+  const recentDays = useDeferredValue(summary.recentDays);
   const { fontScale } = useWindowDimensions();
   // A check-in can change the variant of value, which must not move the buttons under the card.
   const minHeight = TYPOGRAPHY.display.lineHeight * fontScale;
@@ -42,11 +45,7 @@ export default function SummaryCard({ onOpenDay, showsStreaks, summary }) {
           </ThemedText>
         </View>
       </View>
-      <RecentCheckInsRow
-        days={summary.recentDays}
-        onOpenDay={onOpenDay}
-        showsStreaks={showsStreaks}
-      />
+      <RecentCheckInsRow days={recentDays} onOpenDay={onOpenDay} showsStreaks={showsStreaks} />
     </Card>
   );
 }

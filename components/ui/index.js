@@ -5,6 +5,7 @@ export { default as Chip } from "./Chip";
 export { default as ChoiceRow } from "./ChoiceRow";
 export { default as CircleButton } from "./CircleButton";
 export { default as DateTimeRow } from "./DateTimeRow";
+export { default as DeferredMount } from "./DeferredMount";
 export { default as DiscardQuestion } from "./DiscardQuestion";
 export { default as ErrorMessage } from "./ErrorMessage";
 export { default as FadeIn } from "./FadeIn";

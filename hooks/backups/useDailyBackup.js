@@ -3,8 +3,8 @@ import { tryWriteDailyBackup } from "../../actions/backups";
 import { useServices } from "../../context/services";
 import { useAppStore, useToday } from "../useAppStore";
 
-// Keeps the backup out of the way of the first render and the first tap's animation.
-const BACKUP_DELAY_MS = 3000;
+// After the first screen has rendered, and before a person is likely to tap it.
+const BACKUP_DELAY_MS = 500;
 
 /** Requests the daily backup after launch, on each new date, and when the first data is saved. */
 export function useDailyBackup() {

@@ -1,7 +1,6 @@
 import { setTagSelected } from "../../actions/checkIns";
 import { playHaptic } from "../../actions/haptics";
 import { useServices } from "../../context/services";
-import { rankTagsForCheckIn } from "../../utils/tags";
 import { openTagForm } from "../navigation";
 import { useSaveAction } from "../useAction";
 import { useCheckIns, useTags } from "../useAppStore";
@@ -20,8 +19,10 @@ export function useTagPicker(checkIn) {
   }
 
   return {
+    checkIn,
+    checkIns,
     onAddTag: () => openTagForm({ date }),
     onToggleTag: toggleTag,
-    tags: checkIn ? rankTagsForCheckIn(checkIn, checkIns, tags) : [],
+    tags,
   };
 }
