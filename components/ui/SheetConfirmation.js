@@ -7,8 +7,8 @@ import { useCloseSheet } from "./useCloseSheet";
 export default function SheetConfirmation({ confirmLabel, message, onConfirm, title }) {
   const closeSheet = useCloseSheet();
 
-  function handleConfirm() {
-    onConfirm();
+  async function handleConfirm() {
+    await onConfirm();
     closeSheet();
   }
 
