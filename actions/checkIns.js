@@ -7,7 +7,7 @@ import { calculateBestStreak } from "../utils/streaks";
 import { writeAchievements } from "./achievements";
 import { commitTransaction } from "./transaction";
 
-// Every action here resolves to the result of commitCheckInEdit.
+// Every action here resolves to { newBadgeIds, removedCheckIn }.
 
 /** Sets the outcome of date. An existing check-in keeps its other fields. */
 export function saveCheckIn(services, { date, outcome }) {
@@ -97,7 +97,7 @@ export function moveCheckInToPreviousDate(services, { date }) {
 
 /**
  * Commits the { removedCheckIn, savedCheckIn } that planEdit returns, each optional, together
- * with the achievements that follow from it. Resolves to { newBadgeIds, removedCheckIn }.
+ * with the achievements that follow from it.
  */
 function commitCheckInEdit(services, planEdit) {
   const timestamp = services.clock.getTimestamp();

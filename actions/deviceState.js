@@ -2,7 +2,7 @@ import { shallow } from "zustand/vanilla/shallow";
 import { syncAchievements } from "./achievements";
 import { runBestEffort } from "./failures";
 
-const MILLISECONDS_PER_MINUTE = 60 * 1000;
+const MINUTE_MS = 60 * 1000;
 
 /**
  * Keeps the store's date, time and locale equal to the device's: at the start of every minute,
@@ -12,9 +12,9 @@ export function watchDeviceState(services) {
   let timeoutId;
 
   function refreshAndReschedule() {
-    const elapsedMilliseconds = services.clock.getNow().getTime() % MILLISECONDS_PER_MINUTE;
+    const elapsedMs = services.clock.getNow().getTime() % MINUTE_MS;
     clearTimeout(timeoutId);
-    timeoutId = setTimeout(refreshAndReschedule, MILLISECONDS_PER_MINUTE - elapsedMilliseconds);
+    timeoutId = setTimeout(refreshAndReschedule, MINUTE_MS - elapsedMs);
     refreshLocalTime(services);
   }
 

@@ -1,3 +1,4 @@
+import { serializeCheckInsCsv, serializeWeightsCsv } from "../utils/csv/csvExport";
 import { serializeExport } from "../utils/exportFile";
 import { runBestEffort } from "./failures";
 import { updateSettings } from "./settings";
@@ -16,4 +17,18 @@ export async function shareBackup(services) {
     ),
   });
   await runBestEffort(services, "export-failed", () => updateSettings(services, settingChanges));
+}
+
+export function shareCheckInsCsv({ clock, sharing, store }) {
+  return sharing.shareText({
+    fileName: `lovage-check-ins-${clock.getToday()}.csv`,
+    text: serializeCheckInsCsv(store.getState()),
+  });
+}
+
+export function shareWeightsCsv({ clock, sharing, store }) {
+  return sharing.shareText({
+    fileName: `lovage-weights-${clock.getToday()}.csv`,
+    text: serializeWeightsCsv(store.getState()),
+  });
 }

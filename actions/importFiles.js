@@ -1,5 +1,6 @@
 import { convertTable } from "../utils/csv/tableConversion";
-import { assertSizeWithinLimit, ImportError } from "../utils/import/ImportError";
+import { ImportError } from "../utils/import/ImportError";
+import { assertSizeWithinLimit } from "../utils/import/importLimits";
 import { parseImportSource } from "../utils/import/importSource";
 import { recordFailure } from "./failures";
 

@@ -23,7 +23,7 @@ export default function ImportRoute() {
 function ImportSteps({ file }) {
   const { goBack } = useNavigation();
   const pickImportFile = usePickImportFile();
-  const { finish, isFinished } = useImportCompletion();
+  const { finishImport, isFinished } = useImportCompletion();
   const { confirmMapping, selectHabit, step, table } = useImportSteps(file, isFinished);
   const screenProps = { fileName: file.name, onBack: goBack };
 
@@ -45,7 +45,9 @@ function ImportSteps({ file }) {
           table={table}
         />
       ) : null}
-      {step.importData ? <PreviewStep {...screenProps} {...step} onImported={finish} /> : null}
+      {step.importData ? (
+        <PreviewStep {...screenProps} {...step} onImported={finishImport} />
+      ) : null}
       {step.errorMessage ? (
         <ImportErrorScreen
           {...screenProps}

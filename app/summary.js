@@ -1,11 +1,11 @@
 import { EmptyStateCard } from "../components/illustrations";
-import { PeriodChoice, SummaryContents } from "../components/summary";
+import { PeriodChoice, ReportContents } from "../components/report";
 import { Button, Screen, TitleBar, usePopRoute } from "../components/ui";
-import { useSummaryViewModel } from "../hooks/summary/useSummaryViewModel";
+import { useReportViewModel } from "../hooks/report/useReportViewModel";
 
 export default function SummaryRoute() {
   const { canShare, contentChoice, hasCheckIns, isSharing, periodChoice, report, sharePdf } =
-    useSummaryViewModel();
+    useReportViewModel();
   const popRoute = usePopRoute();
   const titleBar = (
     <TitleBar onBack={popRoute} subtitle="For a therapist or dietitian" title="Summary" />
@@ -37,7 +37,7 @@ export default function SummaryRoute() {
     >
       {titleBar}
       <PeriodChoice choice={periodChoice} />
-      {canShare ? <SummaryContents choice={contentChoice} report={report} /> : null}
+      {canShare ? <ReportContents choice={contentChoice} report={report} /> : null}
       {report && !canShare ? (
         <EmptyStateCard
           message="Choose a longer period, or other dates."

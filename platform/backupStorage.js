@@ -1,11 +1,13 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
-import { listNamedEntries } from "./displayNames";
-import { describeFile } from "./filePicker";
+import { describeFile } from "./describeFile";
+import { getDirectoryName, listNamedEntries } from "./displayNames";
 
 export const backupStorage = {
   // Only Android keeps a picked directory writable after a restart.
   canPickDirectory: Platform.OS === "android",
+
+  getDirectoryName,
 
   internalDirectory: {
     ...createBackupDirectory(getInternalDirectory),

@@ -2,12 +2,11 @@
 // as "msf:1042" in Downloads. expo-file-system reads display names only in copy() and info().
 
 import { Directory } from "expo-file-system";
-import { MAX_IMPORT_MEGABYTES } from "../constants/limits";
+import { MAX_IMPORT_BYTES } from "../constants/limits";
 import { getTemporaryDirectory } from "./temporaryDirectory";
 
 const DEVICE_STORAGE_URI_PREFIX = "content://com.android.externalstorage.documents/";
 const FALLBACK_DISPLAY_NAME = "Your file";
-const MAX_COPY_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 
 /** Resolves to the name that the system picker showed for file. */
 export async function readDisplayName(file) {
@@ -15,11 +14,21 @@ export async function readDisplayName(file) {
     return file.name;
   }
 
-  if (file.size > MAX_COPY_BYTES) {
+  if (file.size > MAX_IMPORT_BYTES) {
     return FALLBACK_DISPLAY_NAME;
   }
 
   return readNameOfCopy(file).catch(() => FALLBACK_DISPLAY_NAME);
+}
+
+/** Returns the name of the picked directory at uri, or null when its provider uses opaque ids. */
+export function getDirectoryName(uri) {
+  if (!uri.startsWith(DEVICE_STORAGE_URI_PREFIX)) {
+    return null;
+  }
+
+  // The URI ends like "tree/primary%3ADocuments%2FLovage/".
+  return decodeURIComponent(uri).split(/[:/]/).findLast(Boolean);
 }
 
 /** Returns { entry, name } for each file and subdirectory whose display name is known. */

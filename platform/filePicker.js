@@ -1,5 +1,6 @@
 import { File } from "expo-file-system";
 import { Platform } from "react-native";
+import { describeFile } from "./describeFile";
 import { readDisplayName } from "./displayNames";
 
 export const filePicker = {
@@ -16,11 +17,6 @@ export const filePicker = {
       : describeFile(result, await readDisplayName(result));
   },
 };
-
-/** Returns the app's view of an expo-file-system File. */
-export function describeFile(file, name) {
-  return { name, readBytes: () => file.bytes(), size: file.size };
-}
 
 // The iOS picker returns a temporary copy, which would outlast "Delete all data" unless removed.
 function describeTemporaryCopy(file) {

@@ -1,4 +1,4 @@
-import { addDays, listDates } from "../utils/localDates";
+import { getPeriodStartDate, listDates } from "../utils/localDates";
 
 /** Returns a complete check-in record. Every check-in in a test is built here. */
 export function createCheckIn({ date, ...fields }) {
@@ -24,7 +24,7 @@ export function createCheckIns(outcomesByDate) {
 
 /** Returns check-ins on the dayCount consecutive dates that end with endDate. */
 export function createConsecutiveCheckIns(dayCount, endDate, outcome = "good") {
-  return listDates(addDays(endDate, 1 - dayCount), endDate).map((date) =>
+  return listDates(getPeriodStartDate(endDate, dayCount), endDate).map((date) =>
     createCheckIn({ date, outcome })
   );
 }

@@ -70,13 +70,6 @@ export function buildMonthGrid({ checkIns, firstWeekday, month, today }) {
   ]);
 }
 
-/** Returns the date of the first check-in, or today when there is none up to today. */
-export function getHistoryStartDate(checkIns, today) {
-  const firstDate = checkIns[0]?.date ?? today;
-
-  return firstDate < today ? firstDate : today;
-}
-
 function createEmptyCells(cellCount) {
   return Array(cellCount).fill(null);
 }

@@ -46,12 +46,18 @@ export function createDateFormatter({ languageTag, uses24HourClock }) {
 
   /** time is "HH:mm". The phone's 12/24-hour setting overrides the language's convention. */
   function formatTime(time) {
-    const formatName = { false: "time12Hour", true: "time24Hour" }[uses24HourClock] ?? "time";
-
-    return formatDate(`${REFERENCE_SUNDAY}T${time}:00Z`, formatName);
+    return formatDate(`${REFERENCE_SUNDAY}T${time}:00Z`, getTimeFormatName(uses24HourClock));
   }
 
   return { formatDate, formatDateRange, formatTime, formatWeekday };
+}
+
+function getTimeFormatName(uses24HourClock) {
+  if (uses24HourClock === null) {
+    return "time";
+  }
+
+  return uses24HourClock ? "time24Hour" : "time12Hour";
 }
 
 function getDateTimeFormat(languageTag, formatName) {

@@ -1,6 +1,6 @@
 // Every `records` parameter is an array sorted by ascending `date`. No function mutates it.
 
-import { addDays, getFirstDateOfMonth, getLastDateOfMonth } from "./localDates";
+import { getFirstDateOfMonth, getLastDateOfMonth, getPeriodStartDate } from "./localDates";
 import { findPartitionIndex } from "./ordering";
 
 export function findByDate(records, date) {
@@ -26,7 +26,7 @@ export function sliceUntil(records, endDate) {
 
 /** Returns the records of the dayCount dates that end with endDate. */
 export function sliceLastDays(records, endDate, dayCount) {
-  return sliceByDate(records, addDays(endDate, 1 - dayCount), endDate);
+  return sliceByDate(records, getPeriodStartDate(endDate, dayCount), endDate);
 }
 
 export function sliceMonth(records, month) {
@@ -38,6 +38,13 @@ export function replaceByDate(records, date, replacements) {
   return records
     .slice(0, findStartIndex(records, date))
     .concat(replacements, records.slice(findEndIndex(records, date)));
+}
+
+/** Returns the date of the first check-in, or today when there is none up to today. */
+export function getHistoryStartDate(checkIns, today) {
+  const firstDate = checkIns[0]?.date ?? today;
+
+  return firstDate < today ? firstDate : today;
 }
 
 function findStartIndex(records, date) {

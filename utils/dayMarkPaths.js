@@ -30,6 +30,6 @@ export function buildDayMarkPaths(weeks) {
   return paths;
 }
 
-function getCellCenter(index) {
+export function getCellCenter(index) {
   return (index + 0.5) * MARK_CELL_SIZE;
 }

@@ -1,8 +1,8 @@
 import { EDIT_WINDOW_DAYS } from "../constants/limits";
-import { addDays } from "./localDates";
+import { getPeriodStartDate } from "./localDates";
 
 export function getEditWindowStart(today) {
-  return addDays(today, 1 - EDIT_WINDOW_DAYS);
+  return getPeriodStartDate(today, EDIT_WINDOW_DAYS);
 }
 
 export function isInEditWindow(date, today) {

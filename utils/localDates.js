@@ -1,7 +1,7 @@
 // A date is a "YYYY-MM-DD" string and a month is "YYYY-MM", so both compare with < and >.
 // Arithmetic runs in UTC, where every day has 24 hours.
 
-const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 const DATE_PATTERN = /^(19|2\d)\d{2}-\d{2}-\d{2}$/;
 
 export const DAYS_PER_WEEK = 7;
@@ -22,15 +22,20 @@ export function formatLocalDate(year, monthNumber, day) {
 
 /** Returns the number of days from 1970-01-01 to date. */
 export function toEpochDay(date) {
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
+  return Date.parse(date) / DAY_MS;
 }
 
-export function fromEpochDay(epochDay) {
-  return new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+function fromEpochDay(epochDay) {
+  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function addDays(date, dayCount) {
   return fromEpochDay(toEpochDay(date) + dayCount);
+}
+
+/** Returns the first of the dayCount dates that end with endDate. */
+export function getPeriodStartDate(endDate, dayCount) {
+  return addDays(endDate, 1 - dayCount);
 }
 
 /** Returns endDate − startDate in days; consecutive dates give 1. */

@@ -53,6 +53,7 @@ export function findTagPatterns(checkIns, tags) {
     return compareWithOthers(tag, counts, total);
   });
 
+  // Only testable tags count towards the family size.
   return selectPatterns(comparisons.filter(hasMinGroupSizes));
 }
 

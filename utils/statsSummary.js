@@ -1,6 +1,5 @@
-import { getHistoryStartDate } from "./calendarGrid";
 import { groupItems } from "./collections";
-import { sliceLastDays, sliceMonth, sliceUntil } from "./datedRecords";
+import { getHistoryStartDate, sliceLastDays, sliceMonth, sliceUntil } from "./datedRecords";
 import { getMonth, getWeekday, listMonths, listWeekdays } from "./localDates";
 import { countOutcomes } from "./outcomeCounts";
 import { calculateBestStreak, calculateCurrentStreak } from "./streaks";

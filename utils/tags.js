@@ -50,24 +50,24 @@ export function listTagNames({ tagIds }, tags) {
 
 /** Returns a Map from the id of each tag that checkIns use to its number of days. */
 export function countTagUses(checkIns) {
-  const useCounts = new Map();
+  const dayCountsByTagId = new Map();
 
   for (const { tagIds } of checkIns) {
     for (const tagId of tagIds) {
-      useCounts.set(tagId, (useCounts.get(tagId) ?? 0) + 1);
+      dayCountsByTagId.set(tagId, (dayCountsByTagId.get(tagId) ?? 0) + 1);
     }
   }
 
-  return useCounts;
+  return dayCountsByTagId;
 }
 
 /** Returns up to maxCount of the tags that checkIns use, each with its dayCount, most used first. */
 export function listTopTags(checkIns, tags, maxCount) {
-  const useCounts = countTagUses(checkIns);
+  const dayCountsByTagId = countTagUses(checkIns);
 
   return tags
-    .filter(({ id }) => useCounts.has(id))
-    .map((tag) => ({ ...tag, dayCount: useCounts.get(tag.id) }))
+    .filter(({ id }) => dayCountsByTagId.has(id))
+    .map((tag) => ({ ...tag, dayCount: dayCountsByTagId.get(tag.id) }))
     .sort((first, second) => second.dayCount - first.dayCount)
     .slice(0, maxCount);
 }
@@ -84,17 +84,17 @@ export function rankTagsForCheckIn(checkIn, checkIns, tags) {
   const outcomeCounts = countTagUses(
     otherCheckIns.filter(({ outcome }) => outcome === checkIn.outcome)
   );
-  const criteria = [
-    ({ id }) => outcomeCounts.get(id) ?? 0,
-    ({ id }) => totalCounts.get(id) ?? 0,
-    ({ id }) => Number(BUILT_IN_TAGS_BY_ID.get(id)?.usualOutcome === checkIn.outcome),
-  ];
+  const getOutcomeCount = ({ id }) => outcomeCounts.get(id) ?? 0;
+  const getTotalCount = ({ id }) => totalCounts.get(id) ?? 0;
+  const isUsualTag = ({ id }) => BUILT_IN_TAGS_BY_ID.get(id)?.usualOutcome === checkIn.outcome;
 
   return tags
     .map((tag) => ({ ...tag, isSelected: checkIn.tagIds.includes(tag.id) }))
     .filter(({ isHidden, isSelected }) => isSelected || !isHidden)
     .sort(
       (first, second) =>
-        criteria.map((getScore) => getScore(second) - getScore(first)).find(Boolean) ?? 0
+        getOutcomeCount(second) - getOutcomeCount(first) ||
+        getTotalCount(second) - getTotalCount(first) ||
+        Number(isUsualTag(second)) - Number(isUsualTag(first))
     );
 }

@@ -1,5 +1,7 @@
 import { OUTCOME_LABELS } from "../constants/outcomes";
 
+const MAX_QUOTED_LENGTH = 40;
+
 // Sentences are English in every locale, so the weekday names inside them are too.
 const WEEKDAY_NAMES = [
   "Sunday",
@@ -29,4 +31,11 @@ export function formatRate(rate) {
 /** Returns the lower-case phrase for outcome, which is null for an unlogged date. */
 export function describeOutcome(outcome) {
   return outcome ? OUTCOME_LABELS[outcome].toLowerCase() : "not logged";
+}
+
+/** Quotes a value from a file for a message, abbreviating a long one. */
+export function quoteValue(value) {
+  const text = typeof value === "string" ? value : JSON.stringify(value);
+
+  return text.length > MAX_QUOTED_LENGTH ? `“${text.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${text}”`;
 }

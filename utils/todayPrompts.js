@@ -1,5 +1,11 @@
 import { findByDate, sliceLastDays } from "./datedRecords";
-import { addDays, countDaysBetween, DAYS_PER_WEEK, getFirstDateOfWeek } from "./localDates";
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getFirstDateOfWeek,
+  getPeriodStartDate,
+} from "./localDates";
 import { sliceWeek } from "./weekSummary";
 
 const LATE_NIGHT_END_TIME = "04:00";
@@ -86,7 +92,7 @@ function isWeekPromptDue({ checkIns, locale, settings, today }) {
 
 function isExportPromptDue({ checkIns, settings, today }) {
   const { exportPromptDismissedOn, exportPromptShownOn, lastExportStartedOn } = settings;
-  const startDate = addDays(today, 1 - EXPORT_PROMPT_INTERVAL_DAYS);
+  const startDate = getPeriodStartDate(today, EXPORT_PROMPT_INTERVAL_DAYS);
 
   return (
     checkIns.length >= MIN_CHECK_INS_FOR_EXPORT_PROMPT &&

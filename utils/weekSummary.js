@@ -1,5 +1,5 @@
-import { getHistoryStartDate, listDaysWithStreaks } from "./calendarGrid";
-import { sliceByDate, sliceUntil } from "./datedRecords";
+import { listDaysWithStreaks } from "./calendarGrid";
+import { getHistoryStartDate, sliceByDate, sliceUntil } from "./datedRecords";
 import { addDays, DAYS_PER_WEEK, getFirstDateOfWeek } from "./localDates";
 import { countOutcomes } from "./outcomeCounts";
 import { listTopTags } from "./tags";

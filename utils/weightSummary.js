@@ -1,5 +1,5 @@
 import { sliceFrom } from "./datedRecords";
-import { addDays, toEpochDay } from "./localDates";
+import { getPeriodStartDate, toEpochDay } from "./localDates";
 import { compareStrings } from "./ordering";
 import { convertFromKg } from "./weightUnits";
 
@@ -23,7 +23,7 @@ export function summarizeWeight({ dayCount, today, weightEntries }) {
     return { entries: weightEntries, points };
   }
 
-  const startDate = addDays(today, 1 - dayCount);
+  const startDate = getPeriodStartDate(today, dayCount);
 
   return { entries: sliceFrom(weightEntries, startDate), points: sliceFrom(points, startDate) };
 }

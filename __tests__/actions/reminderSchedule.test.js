@@ -15,7 +15,7 @@ const BLOCKED_SETTINGS = { notificationId: null, reminderBlocked: true, reminder
 
 describe("setReminderEnabled", () => {
   test("schedules 20:00 from today and stores the id", async () => {
-    const services = await launch({ reminderEnabled: false });
+    const services = await launchWithSettings({ reminderEnabled: false });
 
     await setReminderEnabled(services, true);
 
@@ -25,7 +25,7 @@ describe("setReminderEnabled", () => {
   });
 
   test("cancels the reminder when it is turned off", async () => {
-    const services = await launch();
+    const services = await launchWithSettings();
 
     await setReminderEnabled(services, false);
 
@@ -33,7 +33,7 @@ describe("setReminderEnabled", () => {
   });
 
   test("stays off when permission is denied", async () => {
-    const services = await launch({ reminderEnabled: false });
+    const services = await launchWithSettings({ reminderEnabled: false });
     services.reminderScheduler.permission = "denied";
 
     await setReminderEnabled(services, true);
@@ -42,7 +42,7 @@ describe("setReminderEnabled", () => {
   });
 
   test.each(["requestPermission", "schedule"])("stays off when %s rejects", async (methodName) => {
-    const services = await launch({ reminderEnabled: false });
+    const services = await launchWithSettings({ reminderEnabled: false });
     jest.spyOn(services.reminderScheduler, methodName).mockRejectedValue(new Error("unavailable"));
 
     await setReminderEnabled(services, true);
@@ -53,7 +53,7 @@ describe("setReminderEnabled", () => {
   });
 
   test("clears reminderBlocked once permission is granted", async () => {
-    const services = await launch(BLOCKED_SETTINGS);
+    const services = await launchWithSettings(BLOCKED_SETTINGS);
 
     await setReminderEnabled(services, true);
 
@@ -63,7 +63,7 @@ describe("setReminderEnabled", () => {
 
 describe("watchReminders", () => {
   test("replaces the reminder when the time changes", async () => {
-    const services = await launch();
+    const services = await launchWithSettings();
 
     await updateSettings(services, { reminderTime: "07:30" });
 
@@ -80,7 +80,7 @@ describe("watchReminders", () => {
   });
 
   test("restores a missing reminder on return to the foreground", async () => {
-    const services = await launch();
+    const services = await launchWithSettings();
     services.reminderScheduler.scheduledItems = [];
 
     services.appLifecycle.emit("active");
@@ -89,7 +89,7 @@ describe("watchReminders", () => {
   });
 
   test("turns the reminder off after permission is revoked", async () => {
-    const services = await launch();
+    const services = await launchWithSettings();
     services.reminderScheduler.permission = "denied";
 
     services.appLifecycle.emit("active");
@@ -99,11 +99,13 @@ describe("watchReminders", () => {
   });
 
   test("schedules nothing before onboarding is done", async () => {
-    expect(await listScheduledItems(await launch({ onboardingDone: false }))).toEqual([]);
+    expect(await listScheduledItems(await launchWithSettings({ onboardingDone: false }))).toEqual(
+      []
+    );
   });
 
   test("removes only the logged day's reminder from the tray", async () => {
-    const services = await launch();
+    const services = await launchWithSettings();
     services.reminderTray.dates = ["2027-01-20", TODAY];
 
     await saveCheckIn(services, { date: TODAY, outcome: "good" });
@@ -126,7 +128,7 @@ describe("watchReminders", () => {
 
 describe("races and failures", () => {
   test("two outcomes tapped within one frame schedule once", async () => {
-    const services = await launch();
+    const services = await launchWithSettings();
     const schedule = jest.spyOn(services.reminderScheduler, "schedule");
 
     saveCheckIn(services, { date: TODAY, outcome: "good" });
@@ -137,7 +139,7 @@ describe("races and failures", () => {
   });
 
   test("a save and a clear within one frame leave one reminder from today", async () => {
-    const services = await launch();
+    const services = await launchWithSettings();
 
     saveCheckIn(services, { date: TODAY, outcome: "good" });
     clearCheckIn(services, { date: TODAY });
@@ -146,7 +148,7 @@ describe("races and failures", () => {
   });
 
   test("switching on and then off within one frame leaves the reminder off", async () => {
-    const services = await launch({ reminderEnabled: false });
+    const services = await launchWithSettings({ reminderEnabled: false });
 
     setReminderEnabled(services, true);
     setReminderEnabled(services, false);
@@ -158,7 +160,7 @@ describe("races and failures", () => {
     ["disabling", (services) => setReminderEnabled(services, false)],
     ["deleting all data", deleteAllData],
   ])("%s during a sync leaves no reminder", async (_name, action) => {
-    const services = await launch();
+    const services = await launchWithSettings();
     const pendingSync = await startPendingSync(services);
 
     await action(services);
@@ -171,7 +173,7 @@ describe("races and failures", () => {
   test.each(["resolve", "reject"])(
     "a sync that ends with %s after a deletion stores no settings",
     async (methodName) => {
-      const services = await launch();
+      const services = await launchWithSettings();
       const pendingSync = await startPendingSync(services);
 
       await deleteAllData(services);
@@ -183,7 +185,7 @@ describe("races and failures", () => {
   );
 
   test("a time chosen during a sync is the one scheduled", async () => {
-    const services = await launch();
+    const services = await launchWithSettings();
     const pendingSync = await startPendingSync(services);
 
     await updateSettings(services, { reminderTime: "07:30" });
@@ -193,7 +195,7 @@ describe("races and failures", () => {
   });
 
   test("a reminder whose id could not be stored is still cancelled", async () => {
-    const services = await launch();
+    const services = await launchWithSettings();
     const stopFailing = failStatements(services.connection, /INTO settings/);
     services.appLifecycle.emit("active");
     const [{ id }] = await listScheduledItems(services);
@@ -206,7 +208,7 @@ describe("races and failures", () => {
   });
 
   test("a failed cancellation is retried on return to the foreground", async () => {
-    const services = await launch();
+    const services = await launchWithSettings();
     jest
       .spyOn(services.reminderScheduler, "cancel")
       .mockRejectedValueOnce(new Error("unavailable"));
@@ -219,7 +221,7 @@ describe("races and failures", () => {
   });
 });
 
-async function launch(settings) {
+async function launchWithSettings(settings) {
   return launchWithReminders(
     await createSeededDevice({ settings: { reminderEnabled: true, ...settings } })
   );

@@ -13,7 +13,7 @@ const SETTINGS = { reminderEnabled: true };
 test("an answer saves the day and opens Today", async () => {
   const services = await renderAppWithReminder({ initialUrl: "/settings" });
 
-  await respond(services, GOOD_TODAY);
+  await emitResponse(services, GOOD_TODAY);
 
   expect(screen).toHavePathname("/");
   expect(screen.getByLabelText("Current streak: 1 day")).toBeOnTheScreen();
@@ -36,7 +36,7 @@ test("a tap on the body opens Today from a nested screen and saves nothing", asy
   const services = await renderAppWithReminder({ initialUrl: "/settings" });
   await pressButton("About");
 
-  await respond(services, { date: "2027-01-21" });
+  await emitResponse(services, { date: "2027-01-21" });
 
   expect(screen).toHavePathname("/");
   expect(await readOutcomesByDate(services.connection)).toEqual({});
@@ -45,7 +45,7 @@ test("a tap on the body opens Today from a nested screen and saves nothing", asy
 test("the 01-08 reminder answered at 01-09 00:10 is saved on 01-08", async () => {
   const services = await renderAppWithReminder({ now: "2027-01-09T00:10Z" });
 
-  await respond(services, { date: "2027-01-08", outcome: "challenging" });
+  await emitResponse(services, { date: "2027-01-08", outcome: "challenging" });
 
   expect(await readOutcomesByDate(services.connection)).toEqual({ "2027-01-08": "challenging" });
   expect(screen.getByText("Friday, January 8 is saved as a challenging day")).toBeOnTheScreen();
@@ -55,7 +55,7 @@ test("answering Wednesday's reminder leaves Monday and Tuesday unlogged", async 
   const services = await renderAppWithReminder({ now: "2027-01-20T20:05Z" });
   services.reminderTray.dates = ["2027-01-18", "2027-01-19", "2027-01-20"];
 
-  await respond(services, { date: "2027-01-20", outcome: "good" });
+  await emitResponse(services, { date: "2027-01-20", outcome: "good" });
 
   expect(await readOutcomesByDate(services.connection)).toEqual({ "2027-01-20": "good" });
   expect(services.reminderTray.dates).toEqual(["2027-01-18", "2027-01-19"]);
@@ -64,7 +64,7 @@ test("answering Wednesday's reminder leaves Monday and Tuesday unlogged", async 
 test("an answer outside the edit window saves nothing and says why", async () => {
   const services = await renderAppWithReminder();
 
-  await respond(services, { date: "2027-01-14", outcome: "good" });
+  await emitResponse(services, { date: "2027-01-14", outcome: "good" });
 
   expect(await readOutcomesByDate(services.connection)).toEqual({});
   expect(screen.getByText(/January 14\. Only the last seven days/)).toBeOnTheScreen();
@@ -72,10 +72,10 @@ test("an answer outside the edit window saves nothing and says why", async () =>
 
 test("an answer replayed after a restart does not restore a cleared day", async () => {
   const services = await renderAppWithReminder();
-  await respond(services, GOOD_TODAY);
+  await emitResponse(services, GOOD_TODAY);
   await act(() => clearCheckIn(services, { date: "2027-01-21" }));
 
-  await respond(await services.restartApp(), GOOD_TODAY);
+  await emitResponse(await services.restartApp(), GOOD_TODAY);
 
   expect(await readOutcomesByDate(services.connection)).toEqual({});
 });
@@ -85,7 +85,7 @@ test("an answer does not overwrite an edit made after its delivery", async () =>
     checkIns: [createCheckIn({ date: "2027-01-20", updatedAt: "2027-01-20T21:00:00.000Z" })],
   });
 
-  await respond(services, { date: "2027-01-20", outcome: "challenging" });
+  await emitResponse(services, { date: "2027-01-20", outcome: "challenging" });
 
   expect(await readOutcomesByDate(services.connection)).toEqual({ "2027-01-20": "good" });
 });
@@ -94,12 +94,12 @@ test("an answer that cannot be saved shows the toast", async () => {
   const services = await renderAppWithReminder();
   failStatements(services.connection, /INTO check_ins/);
 
-  await respond(services, GOOD_TODAY);
+  await emitResponse(services, GOOD_TODAY);
 
   expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
 });
 
-async function respond({ reminderTray }, response) {
+async function emitResponse({ reminderTray }, response) {
   await act(async () => reminderTray.respond(response));
   await waitUntilIdle();
 }

@@ -1,5 +1,7 @@
+import { createCheckIns } from "../../test/builders";
 import {
   findByDate,
+  getHistoryStartDate,
   replaceByDate,
   sliceLastDays,
   sliceMonth,
@@ -39,4 +41,14 @@ test("replaceByDate inserts a new date in order", () => {
 
 test("replaceByDate removes a date when replacements is empty", () => {
   expect(replaceByDate(RECORDS, "2027-01-01", [])).toEqual([FIRST, THIRD]);
+});
+
+describe("getHistoryStartDate on 2027-01-31", () => {
+  test.each([
+    ["is the date of the first check-in", { "2026-11-03": "good" }, "2026-11-03"],
+    ["is today without check-ins", {}, "2027-01-31"],
+    ["is today when the first check-in is after today", { "2027-02-01": "good" }, "2027-01-31"],
+  ])("%s", (_, outcomesByDate, expectedDate) => {
+    expect(getHistoryStartDate(createCheckIns(outcomesByDate), "2027-01-31")).toBe(expectedDate);
+  });
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { OUTCOMES, SHORT_OUTCOME_LABELS } from "../../constants/outcomes";
+import { OUTCOMES, SHORT_OUTCOME_LABELS, UNLOGGED_LABEL } from "../../constants/outcomes";
 import { SPACING } from "../../design";
 import { ThemedText } from "../ui";
 
@@ -11,7 +11,7 @@ export default function OutcomeLegend({ renderMarker }) {
         <View key={outcome} style={styles.item}>
           {renderMarker(outcome)}
           <ThemedText color="secondaryText" variant="caption">
-            {SHORT_OUTCOME_LABELS[outcome] ?? "Not logged"}
+            {SHORT_OUTCOME_LABELS[outcome] ?? UNLOGGED_LABEL}
           </ThemedText>
         </View>
       ))}

@@ -1,11 +1,11 @@
 import { formatRate } from "../../utils/textFormats";
-import { Card, MetricRow } from "../ui";
+import { Card, MetricGroup } from "../ui";
 
 /** counts is the result of countOutcomes. */
 export default function PeriodTotalsCard({ counts }) {
   return (
     <Card>
-      <MetricRow
+      <MetricGroup
         metrics={[
           { label: "Good", value: counts.goodCount },
           { label: "Challenging", value: counts.challengingCount },

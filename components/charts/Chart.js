@@ -6,7 +6,7 @@ import { clampValue } from "../../utils/ordering";
 import { ThemedText } from "../ui";
 import ChartAxes from "./ChartAxes";
 import ChartCanvas from "./ChartCanvas";
-import { findNearestIndex } from "./chartGeometry";
+import { findNearestDatum } from "./chartGeometry";
 
 const SCRUB_ACTIVATION_DISTANCE = 8;
 const ACCESSIBILITY_ACTIONS = [
@@ -40,12 +40,13 @@ export default function Chart({
   const hasSelection = selectedIndex !== -1;
 
   function selectNearestDatum({ x }) {
-    setSelectedX(data[findNearestIndex(data, xDomain, x / plotWidth)].x);
+    setSelectedX(findNearestDatum(data, xDomain, x / plotWidth).x);
   }
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }) {
     const step = actionName === "next" ? 1 : -1;
-    const index = clampValue(hasSelection ? selectedIndex + step : Infinity, 0, data.length - 1);
+    const lastIndex = data.length - 1;
+    const index = hasSelection ? clampValue(selectedIndex + step, 0, lastIndex) : lastIndex;
     setSelectedX(data[index].x);
     AccessibilityInfo.announceForAccessibility(describeDatum(index));
   }

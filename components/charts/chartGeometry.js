@@ -1,3 +1,5 @@
+import { findMaxItem } from "../../utils/collections";
+
 export const PLOT_HEIGHT = 128;
 
 /** Room above and below the y domain, for a dot at either limit. */
@@ -8,9 +10,7 @@ export function normalizeValue(value, [min, max]) {
   return (value - min) / (max - min);
 }
 
-/** Returns the index of the datum nearest to fraction, 0 to 1, of xDomain. */
-export function findNearestIndex(data, xDomain, fraction) {
-  const distances = data.map(({ x }) => Math.abs(normalizeValue(x, xDomain) - fraction));
-
-  return distances.indexOf(distances.reduce((first, second) => Math.min(first, second)));
+/** Returns the datum nearest to fraction, 0 to 1, of xDomain. */
+export function findNearestDatum(data, xDomain, fraction) {
+  return findMaxItem(data, ({ x }) => -Math.abs(normalizeValue(x, xDomain) - fraction));
 }

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { OUTCOME_LABELS } from "../../constants/outcomes";
+import { OUTCOME_LABELS, UNLOGGED_LABEL } from "../../constants/outcomes";
 import { useDateFormatter } from "../../context/locale";
 import { useColors } from "../../context/theme";
 import { OUTCOME_COLORS } from "../../design";
@@ -25,7 +25,7 @@ export default function ReadOnlyDay({ checkIn, date, tags }) {
         <View style={layoutStyles.row}>
           <OutcomeMarker outcome={outcome} size={36} />
           <ThemedText style={layoutStyles.fill} variant="heading">
-            {OUTCOME_LABELS[outcome] ?? "Not logged"}
+            {OUTCOME_LABELS[outcome] ?? UNLOGGED_LABEL}
           </ThemedText>
         </View>
         {checkIn ? <CheckInDetails checkIn={checkIn} tags={tags} /> : null}

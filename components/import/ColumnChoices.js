@@ -1,5 +1,5 @@
 import { getCell } from "../../utils/csv/csvTable";
-import { quoteValue } from "../../utils/import/ImportError";
+import { quoteValue } from "../../utils/textFormats";
 import { ListGroup, PickerRow } from "../ui";
 
 const NO_COLUMN_OPTION = { label: "None", value: "none" };

@@ -1,7 +1,6 @@
 import { MAX_NOTE_LENGTH, MAX_TAG_NAME_LENGTH } from "../../constants/limits";
 import { useDateFormatter } from "../../context/locale";
-import { quoteValue } from "../../utils/import/ImportError";
-import { formatCount } from "../../utils/textFormats";
+import { formatCount, quoteValue } from "../../utils/textFormats";
 import { ListGroup, ListRow } from "../ui";
 import DetailListRow from "./DetailListRow";
 

@@ -1,8 +1,7 @@
 import { OUTCOMES, SHORT_OUTCOME_LABELS } from "../../constants/outcomes";
 import { WEIGHT_UNIT_OPTIONS } from "../../constants/weight";
 import { useDateFormatter } from "../../context/locale";
-import { quoteValue } from "../../utils/import/ImportError";
-import { formatCount } from "../../utils/textFormats";
+import { formatCount, quoteValue } from "../../utils/textFormats";
 import { Button, ChoiceRow, ErrorMessage, ListGroup, Screen, ThemedText, TitleBar } from "../ui";
 import ColumnChoices from "./ColumnChoices";
 
@@ -22,7 +21,7 @@ export default function MappingForm({ fileName, form, onBack, table }) {
     setDateOrder,
     setOutcome,
     setWeightUnit,
-    submit,
+    submitForm,
   } = form;
   const { dateOrders, fileWeightUnit, outcomeValues } = inspection;
 
@@ -31,7 +30,7 @@ export default function MappingForm({ fileName, form, onBack, table }) {
       footer={
         <>
           <ErrorMessage message={errorMessage} />
-          <Button label="Preview" onPress={submit} />
+          <Button label="Preview" onPress={submitForm} />
         </>
       }
     >

@@ -8,7 +8,7 @@ import {
   Icon,
   LabeledProgress,
   layoutStyles,
-  MetricRow,
+  MetricGroup,
   Screen,
   TitleBar,
   useAnnouncement,
@@ -41,7 +41,7 @@ export default function RestoreSummary({ fileName, onBack, preview, report }) {
             <CardHeader description={range && formatDateRange(range, "date")} title={fileName} />
           </View>
         </View>
-        <MetricRow
+        <MetricGroup
           metrics={[
             { label: "Check-ins", value: checkInCount },
             { label: "Notes", value: noteCount },

@@ -1,6 +1,6 @@
 import { ListGroup, ListRow } from "../ui";
 
-export default function BackupDirectorySettings({ directory: { choose, remove, uri } }) {
+export default function BackupDirectorySettings({ directory: { choose, name, remove, uri } }) {
   return (
     <ListGroup title="A second copy">
       <ListRow
@@ -8,7 +8,7 @@ export default function BackupDirectorySettings({ directory: { choose, remove, u
         onPress={choose}
         subtitle={
           uri
-            ? getDirectoryName(uri)
+            ? (name ?? "The folder you chose")
             : "It gets each daily backup too, and keeps them if Lovage is removed"
         }
         title={uri ? "Backup folder" : "Choose a folder"}
@@ -23,13 +23,4 @@ export default function BackupDirectorySettings({ directory: { choose, remove, u
       ) : null}
     </ListGroup>
   );
-}
-
-// A local directory's URI ends like "tree/primary%3ADocuments%2FLovage/". Other providers use ids.
-function getDirectoryName(uri) {
-  if (!uri.startsWith("content://com.android.externalstorage.documents/")) {
-    return "The folder you chose";
-  }
-
-  return decodeURIComponent(uri).split(/[:/]/).findLast(Boolean);
 }

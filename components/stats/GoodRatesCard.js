@@ -1,5 +1,5 @@
 import { formatRate } from "../../utils/textFormats";
-import { Card, MetricRow, ThemedText } from "../ui";
+import { Card, MetricGroup, ThemedText } from "../ui";
 
 export default function GoodRatesCard({ stats }) {
   return (
@@ -7,7 +7,7 @@ export default function GoodRatesCard({ stats }) {
       <ThemedText color="secondaryText" role="heading" variant="overline">
         Good-day rate
       </ThemedText>
-      <MetricRow
+      <MetricGroup
         metrics={[
           { label: "Last 7 days", value: formatRate(stats.last7Days.goodRate) },
           { label: "Last 30 days", value: formatRate(stats.last30Days.goodRate) },

@@ -1,10 +1,10 @@
 import { formatCount } from "../../utils/textFormats";
-import { Card, MetricRow } from "../ui";
+import { Card, MetricGroup } from "../ui";
 
 export default function StreaksCard({ stats }) {
   return (
     <Card>
-      <MetricRow
+      <MetricGroup
         metrics={[
           {
             isMuted: stats.currentStreak === 0,

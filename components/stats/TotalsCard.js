@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { createThemedStyles } from "../../context/theme";
 import { RADIUS } from "../../design";
-import { Card, MetricRow } from "../ui";
+import { Card, MetricGroup } from "../ui";
 
 /** counts is the result of countOutcomes. */
 export default function TotalsCard({ counts: { challengingCount, goodCount, loggedCount } }) {
@@ -15,7 +15,7 @@ export default function TotalsCard({ counts: { challengingCount, goodCount, logg
           <View style={[styles.segment, styles.challenging, { flex: challengingCount }]} />
         ) : null}
       </View>
-      <MetricRow
+      <MetricGroup
         metrics={[
           { label: "Good days", value: goodCount },
           { label: "Challenging", value: challengingCount },

@@ -4,6 +4,7 @@ import { SPACING } from "../../design";
 
 /** Lays children out in columnCount equal columns. */
 export default function Grid({ children, columnCount }) {
+  // Rounded down, so that the widths of a row never exceed 100%.
   const widthStyle = { width: `${Math.floor(10000 / columnCount) / 100}%` };
 
   return (

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { useColors } from "../../context/theme";
 import * as iconModule from "./icons";
 
+// A copy, because ESLint's import/namespace rule rejects a computed key on a module namespace.
 const ICONS = { ...iconModule };
 
 /** A decorative icon. name is an export of ./icons and color is a palette key or a hex color. */

@@ -4,9 +4,9 @@ import { layoutStyles } from "./layoutStyles";
 import ScreenFrame from "./ScreenFrame";
 
 /** A screen that scrolls as one virtualized list, with children above its rows. */
-export default function ListScreen({ children, footer, isTab, ...listProps }) {
+export default function ListScreen({ children, isTab, ...listProps }) {
   return (
-    <ScreenFrame footer={footer} isTab={isTab}>
+    <ScreenFrame isTab={isTab}>
       <FlatList
         ListHeaderComponent={<View style={styles.header}>{children}</View>}
         contentContainerStyle={[layoutStyles.column, styles.content]}

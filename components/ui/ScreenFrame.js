@@ -6,8 +6,8 @@ import { layoutStyles } from "./layoutStyles";
 import ToastHost from "./ToastHost";
 
 /**
- * The background, safe area, toast and fixed footer of a screen. Use it directly around a
- * virtualized list, and Screen otherwise. In a tab, the tab bar takes the bottom inset.
+ * The background, safe area, toast and fixed footer of a screen. It is the base of Screen and
+ * ListScreen. In a tab, the tab bar takes the bottom inset.
  */
 export default function ScreenFrame({ children, footer, isTab = false }) {
   const styles = useStyles();

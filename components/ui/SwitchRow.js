@@ -13,7 +13,6 @@ export default function SwitchRow({ isOn, onChange, title, ...rowProps }) {
       accessory={
         <Switch
           accessibilityLabel={title}
-          activeThumbColor={colors.switchThumb}
           ios_backgroundColor={colors.outline}
           onValueChange={requestChange}
           style={styles.control}

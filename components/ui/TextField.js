@@ -45,8 +45,6 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
     minHeight: 48,
-    outlineStyle: "solid",
-    outlineWidth: 0,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
   },

@@ -7,7 +7,8 @@ const MAX_INPUT_LENGTH = 12;
 
 /** form is the result of useWeightForm. */
 export default function WeightForm({ form }) {
-  const { date, errors, isNew, remove, setDate, setText, submit, text, today, unit } = form;
+  const { date, errors, isNew, removeEntry, setDate, setText, submitForm, text, today, unit } =
+    form;
   const formatEntryDate = useEntryDateFormat(today);
 
   return (
@@ -42,8 +43,8 @@ export default function WeightForm({ form }) {
         />
       </ListGroup>
       <ErrorMessage message={errors.date} />
-      <Button label="Save" onPress={submit} />
-      {isNew ? null : <Button label="Delete entry" onPress={remove} variant="plain" />}
+      <Button label="Save" onPress={submitForm} />
+      {isNew ? null : <Button label="Delete entry" onPress={removeEntry} variant="plain" />}
     </>
   );
 }

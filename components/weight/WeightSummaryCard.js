@@ -1,7 +1,7 @@
 import { useDateFormatter } from "../../context/locale";
 import { countDaysBetween } from "../../utils/localDates";
 import { formatWeight, formatWeightChange } from "../../utils/weightUnits";
-import { Card, MetricRow } from "../ui";
+import { Card, MetricGroup } from "../ui";
 import WeightChart from "./WeightChart";
 
 const MAX_DAYS_WITHOUT_YEAR = 330;
@@ -18,7 +18,7 @@ export default function WeightSummaryCard({ entries, points, today, unit }) {
 
   return (
     <Card>
-      <MetricRow
+      <MetricGroup
         metrics={[
           { label: "Latest", value: formatWeight(lastEntry.valueKg, unit) },
           {

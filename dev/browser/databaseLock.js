@@ -1,7 +1,7 @@
 const LOCK_NAME = "lovage-database";
 
 // After a reload, the previous page can hold the lock for a few more milliseconds.
-const WAIT_NOTICE_DELAY_MILLISECONDS = 500;
+const WAIT_NOTICE_DELAY_MS = 500;
 
 /**
  * Resolves when no other tab runs the preview, and calls onWait if one does. expo-sqlite takes
@@ -12,7 +12,7 @@ export function acquireDatabaseLock({ onWait }) {
     throw new Error("SQLite needs a secure context in a browser. Open the preview on localhost.");
   }
 
-  const timeoutId = setTimeout(onWait, WAIT_NOTICE_DELAY_MILLISECONDS);
+  const timeoutId = setTimeout(onWait, WAIT_NOTICE_DELAY_MS);
 
   return new Promise((resolve) => {
     navigator.locks.request(LOCK_NAME, () => {

@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import { createServices } from "../../actions/services";
 import { createBrowserServices } from "./browserServices";
+import { applyControlStyles } from "./controlStyles";
 import { acquireDatabaseLock } from "./databaseLock";
 import { simulateFontScale } from "./fontScale";
 import { loadGraphicsEngines } from "./graphicsEngines";
@@ -23,6 +24,7 @@ export async function startPreview() {
       loadGraphicsEngines(),
     ]);
     hideNotice();
+    applyControlStyles();
 
     // Skia reads the CanvasKit global when it is first imported, so App must load after it.
     const { default: App } = await import("../../App");

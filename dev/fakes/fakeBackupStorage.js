@@ -7,6 +7,7 @@ export function createFakeBackupStorage({ canPickDirectory = true } = {}) {
 
   return {
     canPickDirectory,
+    getDirectoryName: () => "Lovage",
     internalDirectory: createMemoryDirectory(),
     openDirectory: () => pickedDirectory,
     pickDirectory: async () => PICKED_DIRECTORY_URI,

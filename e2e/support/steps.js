@@ -1,7 +1,7 @@
 // Each function returns a step: an async function of the Playwright page.
 // A string `name` must equal the whole accessible name. Pass a RegExp to match a part of it.
 
-const LONG_PRESS_MILLISECONDS = 800;
+const LONG_PRESS_MS = 800;
 
 /** A sheet renders after the screen under it, so the last match is the one on top. */
 export function getButton(page, name) {
@@ -58,7 +58,7 @@ export function swipeButtonLeft(name) {
 }
 
 export function longPressButton(name) {
-  return (page) => getButton(page, name).click({ delay: LONG_PRESS_MILLISECONDS });
+  return (page) => getButton(page, name).click({ delay: LONG_PRESS_MS });
 }
 
 export function fillField(name, text) {

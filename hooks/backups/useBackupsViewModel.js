@@ -14,6 +14,7 @@ import { useSingleFlight } from "../useSingleFlight";
 
 export function useBackupsViewModel() {
   const services = useServices();
+  const directoryUri = useSetting("backupDirectoryUri");
   const lastBackupOn = useSetting("lastBackupOn");
   const [backups, setBackups] = useState([]);
 
@@ -31,8 +32,9 @@ export function useBackupsViewModel() {
     directory: {
       choose: useSingleFlight(useSaveAction(chooseBackupDirectory)),
       isSupported: services.backupStorage.canPickDirectory,
+      name: directoryUri && services.backupStorage.getDirectoryName(directoryUri),
       remove: useSaveAction(removeBackupDirectory),
-      uri: useSetting("backupDirectoryUri"),
+      uri: directoryUri,
     },
     failure: useSetting("backupFailure"),
     openBackup,

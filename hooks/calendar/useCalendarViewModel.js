@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useLocale } from "../../context/locale";
-import { getHistoryStartDate, summarizeMonth, summarizeYear } from "../../utils/calendarGrid";
+import { summarizeMonth, summarizeYear } from "../../utils/calendarGrid";
+import { getHistoryStartDate } from "../../utils/datedRecords";
 import { addMonths, getMonth, getYear } from "../../utils/localDates";
 import { clampValue } from "../../utils/ordering";
 import { useCheckIns, useToday } from "../useAppStore";

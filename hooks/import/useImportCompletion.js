@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useShowToast } from "../../context/toast";
 import { useSetting } from "../useAppStore";
 
-/** After finish(), leaves the import screen: back to where it was opened, or else to Today. */
+/** After finishImport(), leaves the import screen: back to where it was opened, or else to Today. */
 export function useImportCompletion() {
   const showToast = useShowToast();
   const [wasOnboardingDone] = useState(useSetting("onboardingDone"));
@@ -22,10 +22,10 @@ export function useImportCompletion() {
     }
   }, [isFinished, wasOnboardingDone]);
 
-  function finish() {
+  function finishImport() {
     showToast({ message: "Your history is here" });
     setIsFinished(true);
   }
 
-  return { finish, isFinished };
+  return { finishImport, isFinished };
 }

@@ -22,7 +22,7 @@ export function useMappingForm(table, onConfirm) {
     setColumns({ ...columns, note, [role]: column });
   }
 
-  function submit() {
+  function submitForm() {
     setWasSubmitted(true);
 
     if (!mapping.errorMessage) {
@@ -39,6 +39,6 @@ export function useMappingForm(table, onConfirm) {
     setOutcome: (key, outcome) =>
       setAnswers({ ...answers, outcomesByKey: new Map(answers.outcomesByKey).set(key, outcome) }),
     setWeightUnit: (weightUnit) => setAnswers({ ...answers, weightUnit }),
-    submit,
+    submitForm,
   };
 }

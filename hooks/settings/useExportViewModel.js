@@ -1,5 +1,4 @@
-import { shareCheckInsCsv, shareWeightsCsv } from "../../actions/csvExports";
-import { shareBackup } from "../../actions/exports";
+import { shareBackup, shareCheckInsCsv, shareWeightsCsv } from "../../actions/exports";
 import { useAppStore } from "../useAppStore";
 import { useShareAction } from "./useShareAction";
 

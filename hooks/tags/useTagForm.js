@@ -19,7 +19,7 @@ export function useTagForm({ date, tagId }) {
   const formExit = useFormExit(text !== tag.name);
   const { errorMessage, name } = parseTagName(text, tags, tag.id);
 
-  async function submit(isHidden) {
+  async function submitForm(isHidden) {
     setWasSubmitted(true);
 
     if (errorMessage) {
@@ -38,9 +38,9 @@ export function useTagForm({ date, tagId }) {
     formExit,
     isHidden: tag.isHidden,
     isNew: tag.name === "",
-    save: () => submit(tag.isHidden),
+    save: () => submitForm(tag.isHidden),
     setText,
     text,
-    toggleHidden: () => submit(!tag.isHidden),
+    toggleHidden: () => submitForm(!tag.isHidden),
   };
 }

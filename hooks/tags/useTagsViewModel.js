@@ -2,8 +2,8 @@ import { countTagUses } from "../../utils/tags";
 import { useCheckIns, useTags } from "../useAppStore";
 
 export function useTagsViewModel() {
-  const useCounts = countTagUses(useCheckIns());
-  const tags = useTags().map((tag) => ({ ...tag, dayCount: useCounts.get(tag.id) ?? 0 }));
+  const dayCountsByTagId = countTagUses(useCheckIns());
+  const tags = useTags().map((tag) => ({ ...tag, dayCount: dayCountsByTagId.get(tag.id) ?? 0 }));
 
   return {
     hiddenTags: tags.filter(({ isHidden }) => isHidden),

@@ -31,7 +31,7 @@ export function useWeightForm(entryId) {
     value: errorMessage,
   };
 
-  async function submit() {
+  async function submitForm() {
     setWasSubmitted(true);
 
     if (errors.date || errors.value) {
@@ -45,7 +45,7 @@ export function useWeightForm(entryId) {
     }
   }
 
-  async function remove() {
+  async function removeEntry() {
     if (await deleteEntry(entry)) {
       formExit.exitAfterSave();
     }
@@ -56,10 +56,10 @@ export function useWeightForm(entryId) {
     errors: wasSubmitted ? errors : {},
     formExit,
     isNew,
-    remove,
+    removeEntry,
     setDate,
     setText,
-    submit,
+    submitForm,
     text,
     today,
     unit,

@@ -1,7 +1,8 @@
 import { MAX_NOTE_LENGTH, MAX_TAG_NAME_LENGTH } from "../../constants/limits";
 import { groupItems } from "../collections";
-import { ImportError, quoteValue } from "../import/ImportError";
+import { ImportError } from "../import/ImportError";
 import { foldText } from "../textFolding";
+import { quoteValue } from "../textFormats";
 import { getCell, getUntrimmedCell } from "./csvTable";
 import { getValueKey } from "./outcomeValues";
 import { isEmptyCell, parseNoteCell, parseTagsCell, truncateText } from "./textCells";

@@ -1,7 +1,8 @@
 import Papa from "papaparse";
 import { MAX_IMPORT_ROWS } from "../../constants/limits";
 import { findMaxItem } from "../collections";
-import { assertRowCountWithinLimit, ImportError } from "../import/ImportError";
+import { ImportError } from "../import/ImportError";
+import { assertRowCountWithinLimit } from "../import/importLimits";
 import { parseDateCell } from "./dateCells";
 
 const DELIMITERS = [",", ";", "\t", "|"];

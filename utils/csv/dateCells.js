@@ -1,7 +1,7 @@
 import { formatLocalDate, isValidDate } from "../localDates";
 
 /** The orders in which the numbers of a date such as 01/02/03 can be read. */
-export const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"];
+const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"];
 
 const MAX_DATE_CELL_LENGTH = 60;
 // As in POSIX strptime, the two-digit year 68 is 2068 and 69 is 1969.
@@ -84,12 +84,16 @@ export function listPlausibleOrders(texts) {
     .filter((text) => !LEADING_YEAR_PATTERN.test(text))
     .map((text) => ({ text, ...parseDateCell(text)?.datesByOrder }));
 
-  function readsAllOf(order, otherOrder) {
+  function parsesSupersetOf(order, otherOrder) {
     return cells.every((cell) => cell[order] || !cell[otherOrder]);
   }
 
+  // Drops an order when another parses a strict superset of its cells.
   const orders = DATE_ORDERS.filter(
-    (order) => !DATE_ORDERS.some((other) => readsAllOf(other, order) && !readsAllOf(order, other))
+    (order) =>
+      !DATE_ORDERS.some(
+        (other) => parsesSupersetOf(other, order) && !parsesSupersetOf(order, other)
+      )
   );
   const example = cells.find(
     (cell) => new Set(orders.map((order) => cell[order]).filter(Boolean)).size > 1

@@ -1,5 +1,5 @@
 import { findMaxItem, groupItems } from "../collections";
-import { quoteValue } from "../import/ImportError";
+import { quoteValue } from "../textFormats";
 import { getCell, getDefaultColumnName } from "./csvTable";
 
 const DECIMAL_COMMA_PATTERN = /^\d+,\d{1,2}$/;

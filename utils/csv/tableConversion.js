@@ -1,6 +1,6 @@
-import { quoteValue } from "../import/ImportError";
 import { addDays } from "../localDates";
 import { compareStrings } from "../ordering";
+import { quoteValue } from "../textFormats";
 import { convertCheckInRows } from "./checkInRows";
 import { findColumn } from "./columnMapping";
 import { getCell } from "./csvTable";

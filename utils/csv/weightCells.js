@@ -1,6 +1,6 @@
 import { WEIGHT_LIMITS } from "../../constants/weight";
-import { quoteValue } from "../import/ImportError";
 import { normalizeDecimalText } from "../numerals";
+import { quoteValue } from "../textFormats";
 import { convertToKg, isWeightInRange } from "../weightUnits";
 
 const UNIT_PATTERNS = {

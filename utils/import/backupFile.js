@@ -1,9 +1,11 @@
 import { safeParse } from "valibot";
 import { EXPORT_APP_ID, EXPORT_FORMAT_VERSION } from "../../constants/exportFormat";
 import { includeBuiltInTags } from "../tags";
+import { quoteValue } from "../textFormats";
 import { BackupSchema } from "./backupSchema";
 import { COLLECTIONS } from "./changeSets";
-import { assertRowCountWithinLimit, ImportError, quoteValue } from "./ImportError";
+import { ImportError } from "./ImportError";
+import { assertRowCountWithinLimit } from "./importLimits";
 
 const RECORD_LABELS = {
   checkIns: "Check-in",

@@ -47,12 +47,12 @@ export function hasImportChanges(plan, conflictChoice) {
  * visibility, unless it is a built-in tag that was never used or changed on this phone.
  */
 function matchTags({ checkIns, tags }, importedTags) {
-  const useCounts = countTagUses(checkIns);
+  const dayCountsByTagId = countTagUses(checkIns);
   const defaultTags = indexItems(includeBuiltInTags([]), "id");
   const importedTagsById = indexItems(importedTags, "id");
   const keptTags = tags.filter(
     (tag) =>
-      useCounts.has(tag.id) ||
+      dayCountsByTagId.has(tag.id) ||
       !isSameTag(tag, defaultTags.get(tag.id)) ||
       !importedTagsById.has(tag.id)
   );

@@ -1,7 +1,7 @@
 import { parseCsvTable } from "../csv/csvTable";
 import { parseBackupFile } from "./backupFile";
 import { decodeText } from "./decodeText";
-import { assertSizeWithinLimit } from "./ImportError";
+import { assertSizeWithinLimit } from "./importLimits";
 import { isZipArchive, parseLoopArchive } from "./loopArchive";
 
 // An object, or an array of objects, arrays, strings or numbers, or an empty one.

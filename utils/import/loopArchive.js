@@ -2,7 +2,8 @@ import { unzipSync } from "fflate";
 import Papa from "papaparse";
 import { parseCsvTable } from "../csv/csvTable";
 import { decodeText } from "./decodeText";
-import { assertSizeWithinLimit, ImportError } from "./ImportError";
+import { ImportError } from "./ImportError";
+import { assertSizeWithinLimit } from "./importLimits";
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const HABITS_PATH_PATTERN = /(^|\/)Habits\.csv$/;

@@ -1,5 +1,5 @@
-import { OUTCOMES, SHORT_OUTCOME_LABELS } from "../../constants/outcomes";
-import { buildDayMarkPaths, MARK_CELL_SIZE } from "../dayMarkPaths";
+import { OUTCOMES, SHORT_OUTCOME_LABELS, UNLOGGED_LABEL } from "../../constants/outcomes";
+import { buildDayMarkPaths, getCellCenter, MARK_CELL_SIZE } from "../dayMarkPaths";
 import { DAYS_PER_WEEK, getDayOfMonth, listWeekdays } from "../localDates";
 import { formatGoodShare } from "../patternText";
 import { html } from "./html";
@@ -43,7 +43,7 @@ export function renderCalendar({ locale, months }, { formatDate, formatWeekday }
 export function renderOutcomeLabel(outcome) {
   return html`<span class="outcome">
     <svg viewBox="0 0 ${MARK_CELL_SIZE} ${MARK_CELL_SIZE}">${renderMarks([[{ outcome }]])}</svg>
-    ${outcome ? SHORT_OUTCOME_LABELS[outcome] : "Not logged"}
+    ${outcome ? SHORT_OUTCOME_LABELS[outcome] : UNLOGGED_LABEL}
   </span>`;
 }
 
@@ -74,7 +74,8 @@ function getDayClassName({ isOutsidePeriod, outcome }) {
 }
 
 function renderCellText(text, { className, columnIndex, rowIndex }) {
-  const [x, y] = [columnIndex, rowIndex].map((index) => (index + 0.5) * MARK_CELL_SIZE);
+  const x = getCellCenter(columnIndex);
+  const y = getCellCenter(rowIndex);
 
   return html`<text class="${className}" dy="0.35em" x="${x}" y="${y}">${text}</text>`;
 }

@@ -1,3 +1,4 @@
+import { UNLOGGED_LABEL } from "../../constants/outcomes";
 import { formatGoodShare } from "../patternText";
 import { formatCount, formatRate } from "../textFormats";
 import { html } from "./html";
@@ -29,7 +30,7 @@ export function renderWeekdays({ weekdays }, { formatWeekday }) {
         <span class="fill">${counts.goodRate === null ? null : renderBar(counts.goodRate)}</span>
         <b class="rate">${formatRate(counts.goodRate)}</b>
         <span class="count"
-          >${counts.loggedCount > 0 ? formatGoodShare(counts) : "Not logged"}</span
+          >${counts.loggedCount > 0 ? formatGoodShare(counts) : UNLOGGED_LABEL}</span
         >
       </div>`
   );

@@ -1,7 +1,7 @@
 // A period is { endDate, startDate }, inclusive.
 
-import { getHistoryStartDate } from "../calendarGrid";
-import { addDays, countDaysBetween } from "../localDates";
+import { getHistoryStartDate } from "../datedRecords";
+import { countDaysBetween, getPeriodStartDate } from "../localDates";
 
 /** The calendar of a longer period does not fit the first page. */
 const MAX_PERIOD_DAYS = 366;
@@ -12,7 +12,7 @@ export function countPeriodDays({ endDate, startDate }) {
 
 /** Returns the dayCount days that end today, without those before the first check-in. */
 export function getRecentPeriod({ checkIns, dayCount, today }) {
-  const startDate = addDays(today, 1 - dayCount);
+  const startDate = getPeriodStartDate(today, dayCount);
   const historyStartDate = getHistoryStartDate(checkIns, today);
 
   return { endDate: today, startDate: startDate > historyStartDate ? startDate : historyStartDate };

@@ -11,7 +11,7 @@ const PRESETS = [
 ];
 
 /** Holds the chosen period. Custom dates start as those of the previous preset. */
-export function useSummaryPeriod() {
+export function useReportPeriod() {
   const checkIns = useCheckIns();
   const today = useToday();
   const [dayCount, setDayCount] = useState(30);

@@ -6,7 +6,7 @@ const DATE_FIELDS = [
   { name: "endDate", title: "To" },
 ];
 
-/** choice is the result of useSummaryPeriod. */
+/** choice is the result of useReportPeriod. */
 export default function PeriodChoice({ choice }) {
   const { changeDates, errorMessage, isCustom, period, preset, presets, selectPreset, today } =
     choice;

@@ -7,7 +7,7 @@ const EXCLUDED_LABEL = "Left out";
 const EMPTY_LABEL = "None in this period";
 
 /** Lists what report, a result of buildReport, holds, with switches for its optional parts. */
-export default function SummaryContents({ choice, report }) {
+export default function ReportContents({ choice, report }) {
   const { includesNotes, includesWeight, isWeightEnabled, setIncludesNotes, setIncludesWeight } =
     choice;
   const { counts, notes, pageCount, paperSize, period, tags, weight } = report;

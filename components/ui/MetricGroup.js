@@ -6,7 +6,7 @@ import ThemedText from "./ThemedText";
 import { useLayoutMode } from "./useLayoutMode";
 
 /** Shows metrics, each { isMuted?, label, value }, side by side, or stacked with large text. */
-export default function MetricRow({ metrics }) {
+export default function MetricGroup({ metrics }) {
   const styles = useStyles();
   const { isCompact, isLargeText } = useLayoutMode();
 

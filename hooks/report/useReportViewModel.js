@@ -5,11 +5,11 @@ import { buildReport } from "../../utils/report/reportData";
 import { useAction } from "../useAction";
 import { useAppStore } from "../useAppStore";
 import { useSingleFlight } from "../useSingleFlight";
-import { useSummaryPeriod } from "./useSummaryPeriod";
+import { useReportPeriod } from "./useReportPeriod";
 
-export function useSummaryViewModel() {
+export function useReportViewModel() {
   const state = useAppStore((currentState) => currentState);
-  const periodChoice = useSummaryPeriod();
+  const periodChoice = useReportPeriod();
   const [includesNotes, setIncludesNotes] = useState(false);
   const [includesWeight, setIncludesWeight] = useState(false);
   const [isSharing, setIsSharing] = useState(false);

@@ -1,0 +1,2 @@
+export { default as PeriodChoice } from "./PeriodChoice";
+export { default as ReportContents } from "./ReportContents";

@@ -1,2 +1,0 @@
-export { default as PeriodChoice } from "./PeriodChoice";
-export { default as SummaryContents } from "./SummaryContents";
