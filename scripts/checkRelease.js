@@ -10,6 +10,7 @@ const { prebuildTemporaryProject } = require("./release/prebuild");
 
 const BUNDLE_DIRECTORY = path.join(ROOT_DIRECTORY, "dist", "release");
 const BYTES_PER_MEGABYTE = 1_000_000;
+const MAX_BYTECODE_BYTES = 5_600_000;
 
 async function checkNativeProjects() {
   const projectDirectory = prebuildTemporaryProject();
@@ -24,8 +25,18 @@ function checkBundles() {
   for (const platform of PLATFORMS) {
     const { byteCount, sourcePaths } = readBundle(BUNDLE_DIRECTORY, platform);
     const checkName = `${platform} bundle (${formatBundleSize(byteCount)})`;
-    reportViolations(checkName, findBundleViolations(sourcePaths));
+    reportViolations(checkName, [
+      ...findBundleViolations(sourcePaths),
+      ...findSizeViolations(byteCount),
+    ]);
   }
+}
+
+// The budget is for bytecode, so it does not apply to a JavaScript bundle.
+function findSizeViolations(byteCount) {
+  return HAS_HERMES_COMPILER && byteCount > MAX_BYTECODE_BYTES
+    ? [`byteCount ${byteCount} is above the budget of ${formatBundleSize(MAX_BYTECODE_BYTES)}`]
+    : [];
 }
 
 function formatBundleSize(byteCount) {
