@@ -1,3 +1,4 @@
+import { shallow } from "zustand/vanilla/shallow";
 import { serializeExport } from "../utils/exportFile";
 import { compareStrings } from "../utils/ordering";
 import { recordFailure, runBestEffort } from "./failures";
@@ -7,41 +8,36 @@ const RETAINED_BACKUP_COUNT = 7;
 const INSTALLATION_ID_LENGTH = 13;
 const BACKUP_NAME_PATTERN = /^lovage-(\d{4}-\d{2}-\d{2})(.*)\.json$/;
 
-/**
- * Writes today's backup to internal storage and to the chosen directory, unless that is done or
- * there is no data. A destination that fails is stored as backupFailure, and retried next time.
- */
+/** Writes today's backup, unless every destination already has it. */
 export async function writeDailyBackup(services) {
-  const { clock, store } = services;
-  const state = store.getState();
-  const { checkIns, settings, today, weightEntries } = state;
-  const isDone = settings.lastBackupOn === today && settings.backupFailure === null;
+  const { settings, today } = services.store.getState();
 
-  if (isDone || checkIns.length + weightEntries.length === 0) {
-    return;
-  }
-
-  const text = serializeExport(state, clock.getTimestamp());
-  let backupFailure = null;
-
-  for (const destination of listDestinations(services, settings)) {
-    try {
-      await writeAndPrune(destination, today, text);
-    } catch (error) {
-      recordFailure(services, "backup-failed", error);
-      backupFailure ??= destination.kind;
-    }
-  }
-
-  // All data may have been deleted in the meantime.
-  if (store.getState().settings.onboardingDone) {
-    await updateSettings(services, { backupFailure, lastBackupOn: today });
+  if (settings.lastBackupOn !== today || settings.backupFailure !== null) {
+    await writeBackup(services);
   }
 }
 
 /** Like writeDailyBackup, but never rejects. */
 export function tryWriteDailyBackup(services) {
   return runBestEffort(services, "backup-failed", () => writeDailyBackup(services));
+}
+
+/**
+ * Rewrites today's backup when the app enters the background with changed records. Returns a
+ * function that stops it.
+ */
+export function watchBackupRecords(services) {
+  const { appLifecycle, store } = services;
+  let previousRecords = selectRecords(store.getState());
+
+  return appLifecycle.subscribe((appState) => {
+    const records = selectRecords(store.getState());
+
+    if (appState === "background" && !shallow(records, previousRecords)) {
+      previousRecords = records;
+      runBestEffort(services, "backup-failed", () => writeBackup(services));
+    }
+  });
 }
 
 /** Resolves to the backup files in internal storage, each with its date, newest first. */
@@ -65,6 +61,41 @@ export async function removeBackupDirectory(services) {
   await tryWriteDailyBackup(services);
 }
 
+function selectRecords({ checkIns, tags, weightEntries }) {
+  return { checkIns, tags, weightEntries };
+}
+
+/**
+ * Writes today's backup to internal storage and to the chosen directory, unless there is no data.
+ * A destination that fails is stored as backupFailure, which makes writeDailyBackup retry.
+ */
+async function writeBackup(services) {
+  const { clock, store } = services;
+  const state = store.getState();
+  const { checkIns, settings, today, weightEntries } = state;
+
+  if (checkIns.length + weightEntries.length === 0) {
+    return;
+  }
+
+  const text = serializeExport(state, clock.getTimestamp());
+  let backupFailure = null;
+
+  for (const destination of listDestinations(services, settings)) {
+    try {
+      await writeAndPrune(destination, today, text);
+    } catch (error) {
+      recordFailure(services, "backup-failed", error);
+      backupFailure ??= destination.kind;
+    }
+  }
+
+  // All data may have been deleted in the meantime.
+  if (store.getState().settings.onboardingDone) {
+    await updateSettings(services, { backupFailure, lastBackupOn: today });
+  }
+}
+
 // Installations can share a chosen directory, so file names there end with the installation's id.
 function listDestinations({ backupStorage }, { backupDirectoryUri, installationId }) {
   const destinations = [
@@ -82,7 +113,7 @@ function listDestinations({ backupStorage }, { backupDirectoryUri, installationI
   return destinations;
 }
 
-// A write is not atomic, so old backups are pruned only after the new one is complete.
+// A write can fail, so old backups are pruned only after the new one is complete.
 async function writeAndPrune({ directory, suffix }, date, text) {
   await directory.writeFile(`lovage-${date}${suffix}.json`, text);
   const otherBackups = (await listBackups(directory, suffix, date)).filter(

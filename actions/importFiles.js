@@ -21,6 +21,13 @@ export function setImportFile({ createId, store }, file) {
   store.setState({ importFile: { ...file, id: createId() } });
 }
 
+/** Releases the file with fileId, unless another one has replaced it. */
+export function clearImportFile({ store }, fileId) {
+  if (store.getState().importFile?.id === fileId) {
+    store.setState({ importFile: null });
+  }
+}
+
 /** Resolves to the result of parseImportSource, or to { errorMessage }. Stores nothing. */
 export async function readImportFile(services, file) {
   try {

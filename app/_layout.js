@@ -42,7 +42,14 @@ function LoadFailure({ loadStatus, onRetry }) {
 }
 
 function Recovery({ onRetry }) {
-  const { backup, recover } = useRecovery();
+  const { backup, canPickDirectory, recover } = useRecovery();
 
-  return <RecoveryScreen backup={backup} onRecover={recover} onRetry={onRetry} />;
+  return (
+    <RecoveryScreen
+      backup={backup}
+      canPickDirectory={canPickDirectory}
+      onRecover={recover}
+      onRetry={onRetry}
+    />
+  );
 }

@@ -6,7 +6,6 @@ import {
   ReadingScreen,
   RestoreSummary,
 } from "../components/import";
-
 import { useImportCompletion } from "../hooks/import/useImportCompletion";
 import { useImportPreview } from "../hooks/import/useImportPreview";
 import { useImportSteps } from "../hooks/import/useImportSteps";
@@ -17,7 +16,7 @@ import { useAppStore } from "../hooks/useAppStore";
 export default function ImportRoute() {
   const file = useAppStore((state) => state.importFile);
 
-  return <ImportSteps file={file} key={file.id} />;
+  return file ? <ImportSteps file={file} key={file.id} /> : null;
 }
 
 function ImportSteps({ file }) {

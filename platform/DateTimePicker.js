@@ -1,6 +1,7 @@
 import NativePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
+import { MIN_DATE } from "../utils/localDates";
 
 // A time uses UTC, where every time of day exists.
 const TIME_CONVERTER = {
@@ -27,6 +28,7 @@ export default function DateTimePicker({
     mode === "date" ? createDateConverter(clock) : TIME_CONVERTER;
   const pickerProps = {
     maximumDate: maximumDate && clock.getInstant({ date: maximumDate, time: "23:59" }),
+    minimumDate: mode === "date" ? toInstant(MIN_DATE) : undefined,
     mode,
     onValueChange: (_event, instant) => onChange(fromInstant(instant)),
     timeZoneName,

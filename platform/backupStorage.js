@@ -12,9 +12,13 @@ export const backupStorage = {
   internalDirectory: {
     ...createBackupDirectory(getInternalDirectory),
     deleteAllFiles: async () => getInternalDirectory().delete(),
+    writeFile: async (name, text) => writeInternalFile(name, text),
   },
 
-  openDirectory: (uri) => createBackupDirectory(() => new Directory(uri)),
+  openDirectory: (uri) => ({
+    ...createBackupDirectory(() => new Directory(uri)),
+    writeFile: async (name, text) => writeDocument(new Directory(uri), name, text),
+  }),
 
   /** Resolves to the URI of the chosen directory, or null. The picker rejects when cancelled. */
   pickDirectory: () =>
@@ -31,25 +35,55 @@ function getInternalDirectory() {
   return directory;
 }
 
-// A picked directory has content URIs, which cannot be joined with a name: files are listed.
 function createBackupDirectory(getDirectory) {
-  function listNamedFiles() {
-    return listNamedEntries(getDirectory()).filter(({ entry }) => entry instanceof File);
-  }
-
-  function deleteEntry(name) {
-    listNamedFiles()
-      .find((file) => file.name === name)
-      ?.entry.delete();
-  }
-
   return {
-    deleteFile: async (name) => deleteEntry(name),
-    listFiles: async () => listNamedFiles().map(({ entry, name }) => describeFile(entry, name)),
-
-    async writeFile(name, text) {
-      deleteEntry(name);
-      getDirectory().createFile(name, "application/json").write(text);
-    },
+    deleteFile: async (name) => findFile(getDirectory(), name)?.delete(),
+    listFiles: async () =>
+      listNamedFiles(getDirectory()).map(({ entry, name }) => describeFile(entry, name)),
   };
+}
+
+/** Replaces the file called name only once text is completely written. */
+function writeInternalFile(name, text) {
+  const directory = getInternalDirectory();
+  const temporaryFile = new File(directory, "backup.tmp");
+
+  temporaryFile.create({ overwrite: true });
+  temporaryFile.write(text);
+  temporaryFile.moveSync(new File(directory, name), { overwrite: true });
+}
+
+// A document in a picked directory cannot be renamed, so a complete temporary copy exists for as
+// long as the document is being replaced, and stays if that fails.
+function writeDocument(directory, name, text) {
+  const temporaryName = `new-${name}`;
+
+  if (findFile(directory, name)) {
+    overwriteDocument(directory, temporaryName, text);
+  }
+
+  overwriteDocument(directory, name, text);
+  findFile(directory, temporaryName)?.delete();
+}
+
+/** A failed write leaves no document called name, rather than a partial one. */
+function overwriteDocument(directory, name, text) {
+  findFile(directory, name)?.delete();
+  const file = directory.createFile(name, "application/json");
+
+  try {
+    file.write(text);
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+}
+
+// A picked directory has content URIs, which cannot be joined with a name: files are listed.
+function findFile(directory, name) {
+  return listNamedFiles(directory).find((file) => file.name === name)?.entry;
+}
+
+function listNamedFiles(directory) {
+  return listNamedEntries(directory).filter(({ entry }) => entry instanceof File);
 }

@@ -2,6 +2,7 @@ import { File } from "expo-file-system";
 import { Platform } from "react-native";
 import { describeFile } from "./describeFile";
 import { readDisplayName } from "./displayNames";
+import { getTemporaryDirectory } from "./temporaryDirectory";
 
 export const filePicker = {
   /** Resolves to the chosen file, or null. Providers mislabel types, so every type is offered. */
@@ -12,30 +13,18 @@ export const filePicker = {
       return null;
     }
 
-    return Platform.OS === "ios"
-      ? describeTemporaryCopy(result)
-      : describeFile(result, await readDisplayName(result));
+    if (Platform.OS === "ios") {
+      await moveToTemporaryDirectory(result);
+    }
+
+    return describeFile(result, await readDisplayName(result));
   },
 };
 
-// The iOS picker returns a temporary copy, which would outlast "Delete all data" unless removed.
-function describeTemporaryCopy(file) {
-  let bytesPromise;
+// The iOS picker returns a copy, which would outlast "Delete all data" in its own directory.
+async function moveToTemporaryDirectory(file) {
+  const directory = getTemporaryDirectory();
+  directory.create({ idempotent: true });
 
-  return {
-    ...describeFile(file, file.name),
-    readBytes: () => (bytesPromise ??= readAndDelete(file)),
-  };
-}
-
-async function readAndDelete(file) {
-  const bytes = await file.bytes();
-
-  try {
-    file.delete();
-  } catch {
-    // The import goes ahead, and iOS purges its temporary directory later.
-  }
-
-  return bytes;
+  await file.move(directory, { overwrite: true });
 }

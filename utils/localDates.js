@@ -6,6 +6,9 @@ const DATE_PATTERN = /^(19|2\d)\d{2}-\d{2}-\d{2}$/;
 
 export const DAYS_PER_WEEK = 7;
 
+/** The earliest date that isValidDate accepts. */
+export const MIN_DATE = "1900-01-01";
+
 /** Returns whether value is a real date in the years 1900 to 2999. */
 export function isValidDate(value) {
   return (

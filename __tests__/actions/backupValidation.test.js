@@ -13,7 +13,12 @@ import { readImportFile } from "../../actions/importFiles";
 import { createMemoryFile } from "../../dev/fakes/fakeBackupStorage";
 import { PROPERTY_OPTIONS } from "../../test/arbitraries";
 import { createBackupText, readStoredData } from "../../test/backups";
-import { createCheckIn, createWeightEntries } from "../../test/builders";
+import {
+  createCheckIn,
+  createTag,
+  createWeightEntries,
+  createWeightEntry,
+} from "../../test/builders";
 import { createTestServices } from "../../test/services";
 
 const CHECK_IN = createCheckIn({ date: "2027-01-20" });
@@ -32,24 +37,34 @@ test.each([
   ["another app's JSON", '{"habits":[]}', /isn’t a Lovage backup/],
   ["a truncated file", BACKUP_TEXT.slice(0, -20), /incomplete/],
   ["a newer format", createBackupText({ formatVersion: 2 }), /newer version/],
-  ["a file without check-ins", createBackupText({ checkIns: undefined }), /no checkIns/],
+  ["a missing format", createBackupText({ formatVersion: undefined }), /no format version/],
+  ["a file without check-ins", createBackupText({ checkIns: undefined }), /no list of check-ins/],
   ["an impossible date", createTextWithCheckIn({ date: "2027-02-30" }), /date: “2027-02-30”/],
   ["an unknown outcome", createTextWithCheckIn({ outcome: "great" }), /outcome: “great”/],
   ["a note of 281 characters", createTextWithCheckIn({ note: "a".repeat(281) }), /note: “a+…”/],
   ["an unknown tag", createTextWithCheckIn({ tagIds: ["gym"] }), /tag: “gym”/],
   [
+    "a tag name with the separator",
+    createBackupText({ tags: [createTag({ name: "a|b" })] }),
+    /name: “a\|b”/,
+  ],
+  [
     "a timestamp that Date cannot parse",
     createTextWithCheckIn({ createdAt: "2027-01-20T12:00:00+01" }),
-    /createdAt: “2027-01-20T12:00:00\+01”/,
+    /creation time: “2027-01-20T12:00:00\+01”/,
   ],
   [
     "a repeated date",
     createBackupText({ checkIns: [CHECK_IN, CHECK_IN] }),
     /“2027-01-20” appears more than once/,
   ],
-  ["19.95 kg", createTextWithWeight(19.95), /“19.95”/],
+  ["19.95 kg", createTextWithWeight(19.95), /invalid weight: “19.95”/],
   ["400.08 kg", createTextWithWeight(400.08), /“400.08”/],
-  ["an invalid setting", createBackupText({ settings: { reminderTime: "24:00" } }), /“24:00”/],
+  [
+    "an invalid setting",
+    createBackupText({ settings: { reminderTime: "24:00" } }),
+    /reminder time: “24:00”/,
+  ],
   ["100,001 rows", createBackupText({ checkIns: Array(100_001).fill({}) }), /100,000 rows/],
 ])("refuses %s and names the cause", async (_name, text, expectedMessage) => {
   expect(await readContent(text)).toEqual({ errorMessage: expect.stringMatching(expectedMessage) });
@@ -64,6 +79,18 @@ test.each([
   ["a byte order mark", `\uFEFF${BACKUP_TEXT}`],
 ])("accepts %s", async (_name, text) => {
   expect(await readContent(text)).toHaveProperty("importData");
+});
+
+test("applies the row limit to each collection, not to their sum", async () => {
+  const weightEntries = Array.from({ length: 100_000 }, (_, index) =>
+    createWeightEntry({ date: "2027-01-20", id: String(index) })
+  );
+
+  const { importData } = await readContent(
+    createBackupText({ checkIns: [CHECK_IN], weightEntries })
+  );
+
+  expect(importData.weightEntries).toHaveLength(100_000);
 });
 
 test("refuses a file over 25 MB without reading it", async () => {

@@ -1,9 +1,9 @@
-import { chooseBackupDirectory, writeDailyBackup } from "../../actions/backups";
+import { chooseBackupDirectory, watchBackupRecords, writeDailyBackup } from "../../actions/backups";
 import { saveCheckIn } from "../../actions/checkIns";
 import { refreshLocalTime } from "../../actions/deviceState";
 import { listFileNames } from "../../test/backups";
 import { createCheckIns, createWeightEntries } from "../../test/builders";
-import { createTestServices } from "../../test/services";
+import { createTestServices, flushPromises } from "../../test/services";
 import { listDates } from "../../utils/localDates";
 
 const CHECK_INS = createCheckIns({ "2027-01-20": "good" });
@@ -46,6 +46,17 @@ describe("with data", () => {
     expect(
       JSON.parse(internalDirectory.textsByName.get("lovage-2027-01-21.json")).checkIns
     ).toEqual(CHECK_INS);
+  });
+
+  test("does not write in the background when no record has changed since the last write", async () => {
+    watchBackupRecords(services);
+    await saveCheckIn(services, { date: "2027-01-21", outcome: "good" });
+    await enterBackground(services);
+    jest.spyOn(internalDirectory, "writeFile");
+
+    await enterBackground(services);
+
+    expect(internalDirectory.writeFile).not.toHaveBeenCalled();
   });
 
   test("keeps the last seven", async () => {
@@ -104,4 +115,9 @@ async function writeBackupsUntil(services, endDate) {
     await refreshLocalTime(services);
     await writeDailyBackup(services);
   }
+}
+
+async function enterBackground({ appLifecycle }) {
+  appLifecycle.emit("background");
+  await flushPromises();
 }

@@ -16,6 +16,7 @@ const ACTIONS_DIRECTORY = join(__dirname, "../../actions");
 const NON_WRITING_NAMES = [
   "authenticateOwner",
   "callPhoneNumber",
+  "clearImportFile",
   "commitTransaction",
   "convertImportTable",
   "createServices",
@@ -38,6 +39,7 @@ const NON_WRITING_NAMES = [
   "unlockApp",
   "waitUntilUnlocked",
   "watchAppLock",
+  "watchBackupRecords", // Runs the same transaction as writeDailyBackup.
   "writeAchievements",
   "writeOnboardingFlag",
 ];

@@ -36,6 +36,12 @@ describe.each([
     });
   });
 
+  test("offers no date before 1900", () => {
+    render(createPicker());
+
+    expect(clock.getLocalTime(getNativeProps().minimumDate).date).toBe("1900-01-01");
+  });
+
   test.each(["00:00", "23:59"])("reports the local date of an instant at %s", (time) => {
     render(createPicker());
 

@@ -5,8 +5,11 @@ import { Platform } from "react-native";
 import { backupStorage } from "../../platform/backupStorage";
 import { filePicker } from "../../platform/filePicker";
 import { databaseFiles } from "../../platform/sqlite";
+import { getTemporaryDirectory } from "../../platform/temporaryDirectory";
 
 jest.mock("expo-sqlite", () => ({}));
+
+afterEach(() => jest.restoreAllMocks());
 
 describe("backupStorage", () => {
   const { internalDirectory } = backupStorage;
@@ -24,6 +27,14 @@ describe("backupStorage", () => {
       "first.json": "[]",
       "second.json": "[2]",
     });
+  });
+
+  test("a failed write keeps the file with the same name", async () => {
+    jest.spyOn(File.prototype, "write").mockImplementationOnce(throwDiskError);
+
+    await expect(internalDirectory.writeFile("first.json", "[]")).rejects.toThrow("disk is full");
+
+    expect(await readTextsByName(internalDirectory)).toMatchObject({ "first.json": "[1]" });
   });
 
   test("deleteFile removes one file", async () => {
@@ -64,6 +75,42 @@ describe("backupStorage", () => {
   });
 });
 
+describe("replacing a file in a picked directory", () => {
+  const directory = new Directory(Paths.document, "chosen");
+  const backupDirectory = backupStorage.openDirectory(directory.uri);
+
+  beforeEach(async () => {
+    directory.create({ idempotent: true });
+    await backupDirectory.writeFile("backup.json", "[1]");
+  });
+
+  test("leaves only the new text", async () => {
+    await backupDirectory.writeFile("backup.json", "[2]");
+
+    expect(await readTextsByName(backupDirectory)).toEqual({ "backup.json": "[2]" });
+  });
+
+  test("keeps the old text when the first write fails", async () => {
+    jest.spyOn(File.prototype, "write").mockImplementationOnce(throwDiskError);
+
+    await expect(backupDirectory.writeFile("backup.json", "[2]")).rejects.toThrow("disk is full");
+
+    expect(await readTextsByName(backupDirectory)).toEqual({ "backup.json": "[1]" });
+  });
+
+  test("keeps a copy of the new text when the second write fails", async () => {
+    const { write } = File.prototype;
+    jest
+      .spyOn(File.prototype, "write")
+      .mockImplementationOnce(write)
+      .mockImplementationOnce(throwDiskError);
+
+    await expect(backupDirectory.writeFile("backup.json", "[2]")).rejects.toThrow("disk is full");
+
+    expect(await readTextsByName(backupDirectory)).toEqual({ "new-backup.json": "[2]" });
+  });
+});
+
 describe("filePicker", () => {
   test("resolves to the name and size of the picked file", async () => {
     const result = createFile("picked/my backup.json", "{}");
@@ -72,15 +119,25 @@ describe("filePicker", () => {
     expect(await filePicker.pickFile()).toMatchObject({ name: "my backup.json", size: 2 });
   });
 
-  test("reading deletes the copy that iOS makes, and keeps the original on Android", async () => {
+  test("moves the copy that iOS makes, and keeps the original on Android", async () => {
     const result = createFile("picked/backup.json", "{}");
     jest.spyOn(File, "pickFileAsync").mockResolvedValueOnce({ canceled: false, result });
+
     const { readBytes } = await filePicker.pickFile();
 
-    await readBytes();
-
-    expect(result.exists).toBe(Platform.OS === "android");
+    expect(new File(Paths.document, "picked/backup.json").exists).toBe(Platform.OS === "android");
     expect(await readBytes()).toHaveLength(2);
+  });
+
+  test("an unread iOS copy is deleted with the temporary directory", async () => {
+    jest.replaceProperty(Platform, "OS", "ios");
+    const result = createFile("picked/backup.json", "{}");
+    jest.spyOn(File, "pickFileAsync").mockResolvedValueOnce({ canceled: false, result });
+    await filePicker.pickFile();
+
+    getTemporaryDirectory().delete();
+
+    expect(result.exists).toBe(false);
   });
 
   test("resolves to null when cancelled", async () => {
@@ -120,6 +177,10 @@ describe("databaseFiles", () => {
     expect(quarantineDirectory.exists).toBe(false);
   });
 });
+
+function throwDiskError() {
+  throw new Error("disk is full");
+}
 
 function createFile(relativePath, text) {
   const file = new File(Paths.document, relativePath);

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import {
   addInternalBackup,
   corruptDatabase,
@@ -6,7 +6,7 @@ import {
   listFileNames,
   readStoredData,
 } from "../../test/backups";
-import { createConsecutiveCheckIns } from "../../test/builders";
+import { createCheckIns, createConsecutiveCheckIns } from "../../test/builders";
 import { renderApp, renderAppOnDevice } from "../../test/renderApp";
 import { advanceTime } from "../../test/rendering";
 import { createSeededDevice } from "../../test/services";
@@ -17,12 +17,31 @@ const CHECK_INS = createConsecutiveCheckIns(30, "2027-01-21");
 
 describe("the daily backup", () => {
   test("is written after the first screen is shown", async () => {
-    const { backupStorage } = await renderApp({ checkIns: CHECK_INS });
-    expect(listFileNames(backupStorage.internalDirectory)).toEqual([]);
+    const device = await createSeededDevice({ checkIns: CHECK_INS });
+    const writeFile = jest.spyOn(device.backupStorage.internalDirectory, "writeFile");
 
+    await renderAppOnDevice(device);
     await advanceTime(BACKUP_TIMEOUT_MS);
 
-    expect(listFileNames(backupStorage.internalDirectory)).toEqual(["lovage-2027-01-21.json"]);
+    expect(writeFile.mock.invocationCallOrder[0]).toBeGreaterThan(
+      device.splashScreen.hide.mock.invocationCallOrder[0]
+    );
+  });
+
+  test("gains a later check-in when the app enters the background", async () => {
+    const { appLifecycle, backupStorage } = await renderApp({
+      checkIns: createCheckIns({ "2027-01-20": "good" }),
+    });
+    await advanceTime(BACKUP_TIMEOUT_MS);
+    await pressButton("Challenging day");
+
+    await act(async () => appLifecycle.emit("background"));
+
+    const text = backupStorage.internalDirectory.textsByName.get("lovage-2027-01-21.json");
+    expect(JSON.parse(text).checkIns).toMatchObject([
+      { date: "2027-01-20" },
+      { date: "2027-01-21" },
+    ]);
   });
 
   test("is written to a directory once it is chosen", async () => {
@@ -36,15 +55,15 @@ describe("the daily backup", () => {
   test.each(["internalDirectory", "pickedDirectory"])(
     "shows a failure of %s in Settings",
     async (directoryName) => {
-      const { backupStorage } = await renderApp({
+      const device = await createSeededDevice({
         checkIns: CHECK_INS,
-        initialUrl: "/settings",
         settings: { backupDirectoryUri: "content://tree/Lovage", installationId: "1" },
       });
       jest
-        .spyOn(backupStorage[directoryName], "writeFile")
+        .spyOn(device.backupStorage[directoryName], "writeFile")
         .mockRejectedValue(new Error("disk is full"));
 
+      await renderAppOnDevice(device, "/settings");
       await advanceTime(BACKUP_TIMEOUT_MS);
 
       expect(screen.getByText("The last backup couldn’t be written")).toBeOnTheScreen();
@@ -117,6 +136,22 @@ describe("with a corrupt database", () => {
     expect(device.authentication.authenticate).toHaveBeenCalledTimes(1);
     expect(await readStoredData(device)).toMatchObject(backup);
   });
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])(
+    "with canPickDirectory %p, mentions the backup folder %i times",
+    async (canPickDirectory, expectedCount) => {
+      const device = await createSeededDevice();
+      device.backupStorage.canPickDirectory = canPickDirectory;
+      await corruptDatabase(device);
+
+      await renderAppOnDevice(device);
+
+      expect(screen.queryAllByText(/choose it again in Settings/)).toHaveLength(expectedCount);
+    }
+  );
 
   test("without a backup, Start again opens onboarding", async () => {
     await renderCorruptApp(null);

@@ -111,7 +111,7 @@ describe("Loop", () => {
 
 describe("preview", () => {
   test.each([
-    ["1 row will be skipped", CSV_SAMPLES.wayOfLife, "“Blue” is set to Ignore"],
+    ["1 row is left out, in whole or in part", CSV_SAMPLES.wayOfLife, "“Blue” is set to Ignore"],
     ["1 date has several rows", CSV_SAMPLES.daylio, "The latest of 2 is used: row 2, “bad”"],
     [
       "1 note will be shortened to 280 characters",

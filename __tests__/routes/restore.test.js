@@ -43,6 +43,15 @@ test("{} gets a message, and another file can be chosen", async () => {
   expect(getButton("Restore")).toBeOnTheScreen();
 });
 
+test("leaving the import screen releases the file", async () => {
+  const services = await renderSettings();
+  await chooseFile(services, "backup.json", BACKUP_TEXT);
+
+  await pressButton("Back");
+
+  expect(services.store.getState().importFile).toBeNull();
+});
+
 describe("with a backup chosen in Settings", () => {
   let services;
 

@@ -102,6 +102,10 @@ describe("misleading files", () => {
     ["Date,Mood,Note,Tags\n2026-12-02,Good,,\n2026-12-03,Good,Tired, but fine,", 3, "more cells"],
     ["Date,Weight (st)\n2026-12-03,21.5", 2, "“21.5” is unclear in stones"],
     ["Date,Mood,Note\n2026-12-03,Good,Lunch\n2026-12-03,Bad,", 2, "the note “Lunch” is left out"],
+    ["Date,Mood,Tags\n2026-12-03,Good,Tired|bored\n2026-12-03,Bad,Bored", 2, "the tag “Tired”"],
+    ["Date,Mood,Note\n2026-12-02,Good,\n2026-12-03,,Lunch", 3, "note or tags have no outcome"],
+    ["Date,Mood,Tags\n2026-12-02,Good,\n2026-12-03,,Tired", 3, "note or tags have no outcome"],
+    ["Date,Mood,Note\n2026-12-02,Good,\n2026-12-03,,", 3, "It has no value"],
     [
       "Date,Mood\n14/12/2026,Good\n12/15/2026,Good",
       3,

@@ -3,7 +3,7 @@ import { SceneIllustration } from "../illustrations";
 import { Button, IllustratedMessage, Screen } from "../ui";
 
 /** The error screen for a corrupt database. backup is that of useRecovery. */
-export default function RecoveryScreen({ backup, onRecover, onRetry }) {
+export default function RecoveryScreen({ backup, canPickDirectory, onRecover, onRetry }) {
   const { formatDate } = useDateFormatter();
 
   if (backup === undefined) {
@@ -13,6 +13,10 @@ export default function RecoveryScreen({ backup, onRecover, onRetry }) {
   const advice = backup
     ? `Lovage made a backup on ${formatDate(backup.date, "date")}, and can carry on from there.`
     : "There is no backup on this phone. You can start again, and restore a file you exported.";
+  // backupDirectoryUri is a device setting, so no backup restores it.
+  const directoryAdvice = canPickDirectory
+    ? " If you had a backup folder, choose it again in Settings."
+    : "";
 
   return (
     <Screen
@@ -26,7 +30,7 @@ export default function RecoveryScreen({ backup, onRecover, onRetry }) {
       <IllustratedMessage
         illustration={<SceneIllustration name="flower" />}
         isProminent
-        message={`${advice} The damaged file is kept.`}
+        message={`${advice} The damaged file is kept.${directoryAdvice}`}
         title="Your history file is damaged"
       />
     </Screen>

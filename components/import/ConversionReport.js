@@ -9,6 +9,7 @@ export default function ConversionReport({ report }) {
   const { formatDate } = useDateFormatter();
   const { repeatedDates, shortenedNotes, shortenedTagNames, skippedRows, unusedColumnNames } =
     report;
+  const skippedRowCount = new Set(skippedRows.map(({ rowNumber }) => rowNumber)).size;
   const lists = [
     {
       describeItem: ({ rowNumber, skipReason }) => ({
@@ -17,7 +18,7 @@ export default function ConversionReport({ report }) {
       }),
       icon: "skip",
       items: skippedRows,
-      title: `${formatCount(new Set(skippedRows.map(({ rowNumber }) => rowNumber)).size, "row")} will be skipped`,
+      title: `${formatCount(skippedRowCount, "row is", "rows are")} left out, in whole or in part`,
     },
     {
       describeItem: ({ date, outcomeText, rowCount, rowNumber }) => ({

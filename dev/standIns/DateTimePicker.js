@@ -1,3 +1,5 @@
+import { MIN_DATE } from "../../utils/localDates";
+
 /** The browser's own date or time input. */
 export function createStandIn() {
   return BrowserDateTimePicker;
@@ -15,7 +17,7 @@ function BrowserDateTimePicker({ colorScheme, maximumDate, mode, onChange, value
       aria-label={`Choose a ${mode}`}
       defaultValue={value}
       max={maximumDate}
-      min={mode === "date" ? "1900-01-01" : undefined}
+      min={mode === "date" ? MIN_DATE : undefined}
       onChange={handleChange}
       style={{
         border: "1px solid gray",

@@ -59,7 +59,7 @@ export const states = [
       selectSegment("Jan 3, 2027"),
       selectSegment("kg"),
       pressButton("Preview"),
-      pressButton(/will be skipped/),
+      pressButton(/left out, in whole or in part/),
       pressButton(/several rows/),
     ],
   },

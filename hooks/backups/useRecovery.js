@@ -14,5 +14,9 @@ export function useRecovery() {
     findRecoveryBackup(services).then(setBackup);
   }, [services]);
 
-  return { backup, recover: useSingleFlight(() => runReplaceDatabase(backup)) };
+  return {
+    backup,
+    canPickDirectory: services.backupStorage.canPickDirectory,
+    recover: useSingleFlight(() => runReplaceDatabase(backup)),
+  };
 }

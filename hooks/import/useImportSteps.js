@@ -1,6 +1,7 @@
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
 import {
+  clearImportFile,
   convertImportTable,
   describeImportFailure,
   readImportFile,
@@ -19,6 +20,8 @@ export function useImportSteps(file, isFinished) {
 
   useEffect(() => {
     readImportFile(services, file).then((firstStep) => setSteps([firstStep]));
+
+    return () => clearImportFile(services, file.id);
   }, [file, services]);
 
   // Every kind of Back returns to the previous step first.

@@ -9,6 +9,8 @@ import { isEmptyCell, parseNoteCell, parseTagsCell, truncateText } from "./textC
 
 const MAX_NEW_TAGS = 300;
 
+export const MISSING_OUTCOME_REASON = "Its note or tags have no outcome to go with";
+
 /** Converts datedRows, which are in chronological order. Of one date's rows, the last is used. */
 export function convertCheckInRows(datedRows, table, { columns, outcomesByKey }, context) {
   const titleColumn = findDaylioTitleColumn(table, columns.note);
@@ -55,23 +57,33 @@ export function convertCheckInRows(datedRows, table, { columns, outcomesByKey },
         .filter(({ outcome }) => !outcome)
         .map((row) => ({ ...row, skipReason: describeUnmappedRow(row) }))
         .filter(({ skipReason }) => skipReason),
-      ...rowGroups.flatMap(listSupersededNotes),
+      ...rowGroups.flatMap(listSupersededDetails),
     ],
     usedColumns:
       columns.outcome === null ? [] : [columns.outcome, columns.note, columns.tags, titleColumn],
   };
 }
 
-/** Returns a skipped row for each note that is lost because a later row has the same date. */
-function listSupersededNotes(rowGroup) {
-  const usedRow = rowGroup.at(-1);
+/** Returns a skipped row for each note and tag that is lost to a later row with the same date. */
+function listSupersededDetails(rowGroup) {
+  if (rowGroup.length === 1) {
+    return [];
+  }
 
-  return rowGroup
-    .filter(({ note }) => note && note !== usedRow.note)
-    .map(({ note, rowNumber }) => ({
+  const usedRow = rowGroup.at(-1);
+  const usedTagNames = new Set(usedRow.tagNames.map(foldText));
+
+  return rowGroup.slice(0, -1).flatMap(({ note, rowNumber, tagNames }) => {
+    const lostNotes = note && note !== usedRow.note ? [`the note ${quoteValue(note)}`] : [];
+    const lostTags = tagNames
+      .filter((name) => !usedTagNames.has(foldText(name)))
+      .map((name) => `the tag ${quoteValue(name)}`);
+
+    return [...lostNotes, ...lostTags].map((detail) => ({
       rowNumber,
-      skipReason: `Row ${usedRow.rowNumber} is used for its date, so the note ${quoteValue(note)} is left out`,
+      skipReason: `Row ${usedRow.rowNumber} is used for its date, so ${detail} is left out`,
     }));
+  });
 }
 
 /** Returns null for a row that holds only a weight. */
@@ -80,7 +92,7 @@ function describeUnmappedRow({ note, outcomeText, tagNames }) {
     return `${quoteValue(outcomeText)} is set to Ignore`;
   }
 
-  return note || tagNames.length > 0 ? "Its note or tags have no outcome to go with" : null;
+  return note || tagNames.length > 0 ? MISSING_OUTCOME_REASON : null;
 }
 
 function findDaylioTitleColumn({ columnNames }, noteColumn) {

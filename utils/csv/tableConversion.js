@@ -1,7 +1,7 @@
 import { addDays } from "../localDates";
 import { compareStrings } from "../ordering";
 import { quoteValue } from "../textFormats";
-import { convertCheckInRows } from "./checkInRows";
+import { convertCheckInRows, MISSING_OUTCOME_REASON } from "./checkInRows";
 import { findColumn } from "./columnMapping";
 import { getCell } from "./csvTable";
 import { parseDateCell, parseTimeCell } from "./dateCells";
@@ -93,7 +93,7 @@ function createRowReader(table, { columns, dateOrder }, { today, toLocalTime }) 
     }
 
     if (isEmptyCell(getCell(row, columns.outcome)) && isEmptyCell(getCell(row, columns.weight))) {
-      return { ...row, skipReason: "It has no value" };
+      return { ...row, skipReason: describeMissingValue(row, columns) };
     }
 
     return {
@@ -112,6 +112,12 @@ function describeUnreadableDate(text) {
   return parseDateCell(text)
     ? `${quoteValue(text)} has its day and month in another order`
     : `${quoteValue(text)} isn’t a date`;
+}
+
+function describeMissingValue(row, { note, tags }) {
+  return isEmptyCell(getCell(row, note)) && isEmptyCell(getCell(row, tags))
+    ? "It has no value"
+    : MISSING_OUTCOME_REASON;
 }
 
 function hasUtcTimeOfDay(text) {

@@ -11,14 +11,46 @@ const RECORD_LABELS = {
   checkIns: "Check-in",
   earnedBadges: "Badge",
   tags: "Tag",
-  weightEntries: "Weight",
+  weightEntries: "Weight entry",
+};
+
+const FIELD_LABELS = {
+  appearance: "appearance setting",
+  appLockEnabled: "app lock setting",
+  badgeId: "ID",
+  checkIns: "list of check-ins",
+  createdAt: "creation time",
+  date: "date",
+  diagnosticsEnabled: "diagnostics setting",
+  earnedAt: "time",
+  earnedBadges: "list of badges",
+  earnedOnDate: "date",
+  formatVersion: "format version",
+  id: "ID",
+  isHidden: "hidden setting",
+  maxStreakLength: "best streak",
+  name: "name",
+  note: "note",
+  outcome: "outcome",
+  reminderEnabled: "reminder setting",
+  reminderTime: "reminder time",
+  settings: "list of settings",
+  showStreaks: "streak setting",
+  tagIds: "tag",
+  tags: "list of tags",
+  updatedAt: "edit time",
+  value: "value",
+  valueKg: "weight",
+  weightEnabled: "weight setting",
+  weightEntries: "list of weights",
+  weightUnit: "weight unit",
 };
 
 /** Validates the whole text of a backup and returns its importData. Throws ImportError. */
 export function parseBackupFile(text) {
   const json = parseJson(text);
   assertSupportedFormat(json);
-  assertRowCountWithinLimit(countRecords(json));
+  assertCollectionsWithinLimit(json);
 
   const { issues, output, success } = safeParse(BackupSchema, json, { abortEarly: true });
 
@@ -62,11 +94,10 @@ function assertSupportedFormat(json) {
   }
 }
 
-function countRecords(json) {
-  return Object.values(json).reduce(
-    (sum, value) => sum + (Array.isArray(value) ? value.length : 0),
-    0
-  );
+function assertCollectionsWithinLimit(json) {
+  for (const records of Object.values(json).filter(Array.isArray)) {
+    assertRowCountWithinLimit(records.length);
+  }
 }
 
 function describeIssue({ input, path }) {
@@ -81,9 +112,12 @@ function describeIssue({ input, path }) {
 }
 
 function describeInvalidField(subject, fieldName, value) {
+  // The fields without a label are the dates that the app keeps in settings.
+  const label = FIELD_LABELS[fieldName] ?? "setting";
+
   return value === undefined
-    ? `${subject} has no ${fieldName}.`
-    : `${subject} has an invalid ${fieldName}: ${quoteValue(value)}.`;
+    ? `${subject} has no ${label}.`
+    : `${subject} has an invalid ${label}: ${quoteValue(value)}.`;
 }
 
 function assertUniqueKeys(importData) {
@@ -107,7 +141,7 @@ function assertKnownTagIds({ checkIns, tags }) {
     const unknownId = tagIds.find((id) => !knownIds.has(id));
 
     if (unknownId) {
-      throw new ImportError(describeInvalidField(`Check-in ${index + 1}`, "tag", unknownId));
+      throw new ImportError(describeInvalidField(`Check-in ${index + 1}`, "tagIds", unknownId));
     }
   });
 }

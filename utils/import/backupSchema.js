@@ -4,7 +4,7 @@ import { OUTCOMES } from "../../constants/outcomes";
 import { WEIGHT_LIMITS, WEIGHT_UNITS } from "../../constants/weight";
 import { isValidDate } from "../localDates";
 import { normalizeNote } from "../notes";
-import { normalizeTagName } from "../tags";
+import { normalizeTagName, TAG_SEPARATOR } from "../tags";
 import { convertToKg } from "../weightUnits";
 
 const DateSchema = v.pipe(v.string(), v.check(isValidDate));
@@ -34,6 +34,7 @@ const TagSchema = v.object({
     v.string(),
     v.transform(normalizeTagName),
     v.nonEmpty(),
+    v.excludes(TAG_SEPARATOR),
     v.maxLength(MAX_TAG_NAME_LENGTH)
   ),
   isHidden: v.optional(v.boolean(), false),
