@@ -110,6 +110,14 @@ describe("the suggestion", () => {
 
     expect(screen.queryAllByText("A long walk")).toHaveLength(expectedCount);
   });
+
+  test("does not show a note that is ahead of today", async () => {
+    await renderApp({ checkIns: [createCheckIn({ date: "2027-01-22", note: "A long walk" })] });
+
+    await answerQuestion("Not sure");
+
+    expect(screen.queryByText("A long walk")).toBeNull();
+  });
 });
 
 test("records nothing", async () => {

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { clearCheckIn } from "../../actions/checkIns";
 import { createCheckIn, createConsecutiveCheckIns } from "../../test/builders";
 import { renderApp } from "../../test/renderApp";
 import { waitUntilIdle } from "../../test/rendering";
@@ -57,6 +58,19 @@ describe("with a noted day, a tagged day and a day with neither", () => {
   });
 });
 
+test("stops filtering by a tag once its last use is removed", async () => {
+  const services = await openNotes([
+    createCheckIn({ date: "2026-12-30", note: "Lunch at the café" }),
+    createCheckIn({ date: "2027-01-20", tagIds: ["tired"] }),
+  ]);
+  await pressButton("Show filters");
+  await toggleChip("Tired");
+
+  await act(() => clearCheckIn(services, { date: "2027-01-20" }));
+
+  expect(listResultLabels()).toEqual([NOTED_DAY_LABEL]);
+});
+
 test("the empty state leads to Today", async () => {
   await openNotes([]);
 
@@ -74,8 +88,10 @@ test("renders only the first notes of a long list", async () => {
 });
 
 async function openNotes(checkIns) {
-  await renderApp({ checkIns, initialUrl: "/calendar" });
+  const services = await renderApp({ checkIns, initialUrl: "/calendar" });
   await selectOption("Notes");
+
+  return services;
 }
 
 async function enterQuery(query) {

@@ -1,4 +1,5 @@
 import { screen } from "expo-router/testing-library";
+import ReportContents from "../../components/report/ReportContents";
 import {
   createCheckIn,
   createConsecutiveCheckIns,
@@ -6,6 +7,7 @@ import {
   createWeightEntries,
 } from "../../test/builders";
 import { renderApp } from "../../test/renderApp";
+import { advanceTime } from "../../test/rendering";
 import {
   getButton,
   pickDateTime,
@@ -117,6 +119,15 @@ test("a failed print is reported and can be retried", async () => {
 
   expect(screen.getByText("Couldn’t create the PDF, try again")).toBeOnTheScreen();
   expect(getButton("Share PDF")).toBeEnabled();
+});
+
+test("does not rebuild the report when a minute passes", async () => {
+  await renderSummary();
+  const { report } = screen.UNSAFE_getByType(ReportContents).props;
+
+  await advanceTime(60_000);
+
+  expect(screen.UNSAFE_getByType(ReportContents).props.report).toBe(report);
 });
 
 function renderSummary(options) {

@@ -1,10 +1,12 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import LottieView from "lottie-react-native";
+import { saveCheckIn } from "../../actions/checkIns";
+import LongPressArea from "../../components/checkIn/LongPressArea";
 import { createCheckIn, createCheckIns, createConsecutiveCheckIns } from "../../test/builders";
 import { failStatements, readNotesByDate, readOutcomesByDate } from "../../test/database";
 import { renderApp } from "../../test/renderApp";
 import { advanceTime, waitUntilIdle } from "../../test/rendering";
-import { getButton, performGesture, pressButton, queryButton } from "../../test/steps";
+import { getButton, performGesture, pressButton } from "../../test/steps";
 
 const TODAY = "2027-01-21";
 
@@ -100,6 +102,29 @@ describe("a failed save", () => {
   });
 });
 
+describe("an outcome saved elsewhere plays no animation", () => {
+  test("after a tap whose save failed", async () => {
+    const services = await renderApp();
+    const stopFailing = failStatements(services.connection, /INTO check_ins/);
+    await pressButton("Challenging day");
+    stopFailing();
+
+    await act(() => saveCheckIn(services, { date: TODAY, outcome: "challenging" }));
+
+    expect(queryAnimation("challenging")).toBeNull();
+  });
+
+  test("after a tap whose animation was interrupted", async () => {
+    const services = await renderApp({ checkIns: createCheckIns({ [TODAY]: "good" }) });
+    await pressButton("Challenging day");
+    await pressButton("Good day");
+
+    await act(() => saveCheckIn(services, { date: TODAY, outcome: "challenging" }));
+
+    expect(queryAnimation("challenging")).toBeNull();
+  });
+});
+
 describe("Clear today", () => {
   let connection;
 
@@ -117,10 +142,10 @@ describe("Clear today", () => {
     expect(screen.getByText("How was today?")).toBeOnTheScreen();
   });
 
-  test("is not offered on the other button", async () => {
-    await performGesture("challenging-long-press");
+  test("is not offered on the other button", () => {
+    const areas = screen.UNSAFE_getAllByType(LongPressArea);
 
-    expect(queryButton("Clear today")).toBeNull();
+    expect(areas.map(({ props }) => props.testId)).toEqual(["good-long-press"]);
   });
 
   test("is offered on a button that has just been selected", async () => {

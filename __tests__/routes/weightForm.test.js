@@ -62,13 +62,16 @@ describe("adding", () => {
     expect(screen.getByTestId("date-time-picker")).toHaveProp("maximumDate", "2027-01-21");
   });
 
-  test("blocks a future date", async () => {
+  test.each([
+    ["2027-01-22", "Choose today or an earlier date."],
+    ["1899-12-31", "Choose a date in 1900 or later."],
+  ])("blocks the date %s", async (date, expectedMessage) => {
     enterText(INPUT_LABEL, "70");
-    await pickDateTime(/^Date/, "2027-01-22");
+    await pickDateTime(/^Date/, date);
 
     await pressButton("Save");
 
-    expect(screen.getByText("Choose today or an earlier date.")).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(await readWeightEntries(services.connection)).toEqual([]);
   });
 
@@ -129,6 +132,14 @@ describe("editing an entry of 150 lb in kg", () => {
     await act(() => updateSettings(services, { weightUnit: "lb" }));
 
     expect(getButton("Yesterday, 150 lb")).toBeOnTheScreen();
+  });
+
+  test("Close asks before discarding a changed date", async () => {
+    await pickDateTime(/^Date/, "2027-01-20");
+
+    await pressButton("Close");
+
+    expect(getButton("Keep editing")).toBeOnTheScreen();
   });
 
   test("Delete entry returns to the empty list and offers Undo", async () => {

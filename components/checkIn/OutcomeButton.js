@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { OUTCOME_LABELS } from "../../constants/outcomes";
 import { useColors } from "../../context/theme";
@@ -7,7 +7,10 @@ import { DeferredMount, Icon, selectStyles, ThemedText, Touchable, useLayoutMode
 import ConfirmationAnimation from "./ConfirmationAnimation";
 import LongPressArea from "./LongPressArea";
 
-/** longPressAction, { label, onPress }, is available while the button is selected. */
+/**
+ * onPress resolves to whether the outcome was saved. longPressAction, { label, onPress }, is
+ * available while the button is selected.
+ */
 export default function OutcomeButton({ isSelected, isTall, longPressAction, onPress, outcome }) {
   const colors = useColors();
   const { isCompact, isLargeText } = useLayoutMode();
@@ -15,9 +18,20 @@ export default function OutcomeButton({ isSelected, isTall, longPressAction, onP
   const { accent, container, fill, onFill } = OUTCOME_COLORS[outcome];
   const availableAction = isSelected ? longPressAction : null;
 
-  function handlePress() {
+  // Deselection unmounts the animation before its onFinish is called.
+  useEffect(() => {
+    if (isSelected) {
+      return () => setIsConfirmationPending(false);
+    }
+  }, [isSelected]);
+
+  async function handlePress() {
     setIsConfirmationPending(true);
-    onPress();
+    const isSuccess = await onPress();
+
+    if (!isSuccess) {
+      setIsConfirmationPending(false);
+    }
   }
 
   return (

@@ -11,7 +11,7 @@ export function useNotesViewModel(isActive) {
   const checkIns = useCheckIns();
   const tags = useTags();
   const today = useToday();
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [chosenFilter, setChosenFilter] = useState(EMPTY_FILTER);
   // React Compiler would group this with the search, and rebuild the index on every keystroke.
   const { noteIndex, usedTags } = useMemo(() => {
     const history = isActive ? sliceUntil(checkIns, today) : [];
@@ -21,14 +21,20 @@ export function useNotesViewModel(isActive) {
       usedTags: listTopTags(history, tags, tags.length),
     };
   }, [checkIns, isActive, tags, today]);
+  // A tag that is no longer used has no chip to turn it off.
+  const filter = {
+    ...chosenFilter,
+    tagIds: chosenFilter.tagIds.filter((tagId) => usedTags.some(({ id }) => id === tagId)),
+  };
 
   return {
-    clearFilter: () => setFilter(EMPTY_FILTER),
+    clearFilter: () => setChosenFilter(EMPTY_FILTER),
     filter,
     hasNotes: noteIndex.length > 0,
     results: searchNotes(noteIndex, filter),
     tags,
-    updateFilter: (changes) => setFilter((currentFilter) => ({ ...currentFilter, ...changes })),
+    updateFilter: (changes) =>
+      setChosenFilter((currentFilter) => ({ ...currentFilter, ...changes })),
     usedTags,
   };
 }

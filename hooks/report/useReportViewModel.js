@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useShallow } from "zustand/react/shallow";
 import { shareReport } from "../../actions/reports";
 import { PALETTES } from "../../design";
 import { buildReport } from "../../utils/report/reportData";
@@ -8,7 +9,7 @@ import { useSingleFlight } from "../useSingleFlight";
 import { useReportPeriod } from "./useReportPeriod";
 
 export function useReportViewModel() {
-  const state = useAppStore((currentState) => currentState);
+  const state = useAppStore(useShallow(selectReportState));
   const periodChoice = useReportPeriod();
   const [includesNotes, setIncludesNotes] = useState(false);
   const [includesWeight, setIncludesWeight] = useState(false);
@@ -39,4 +40,8 @@ export function useReportViewModel() {
     report,
     sharePdf,
   };
+}
+
+function selectReportState({ checkIns, locale, settings, tags, today, weightEntries }) {
+  return { checkIns, locale, settings, tags, today, weightEntries };
 }

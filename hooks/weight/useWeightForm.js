@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { saveWeightEntry } from "../../actions/weightEntries";
 import { useServices } from "../../context/services";
+import { getYear, MIN_DATE } from "../../utils/localDates";
 import { parseWeightInput } from "../../utils/weightInput";
 import { formatWeightNumber } from "../../utils/weightUnits";
 import { useSaveAction } from "../useAction";
@@ -21,13 +22,13 @@ export function useWeightForm(entryId) {
   const [text, setText] = useState(initialText);
   const [date, setDate] = useState(entry.date);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const formExit = useFormExit(text !== initialText);
+  const formExit = useFormExit(text !== initialText || date !== entry.date);
 
   // Unchanged text keeps the stored value, which has more precision than is displayed.
   const { errorMessage, valueKg } =
     !isNew && text === initialText ? entry : parseWeightInput(text, unit);
   const errors = {
-    date: date > today && date !== entry.date ? "Choose today or an earlier date." : undefined,
+    date: date === entry.date ? undefined : getDateError(date, today),
     value: errorMessage,
   };
 
@@ -64,6 +65,14 @@ export function useWeightForm(entryId) {
     today,
     unit,
   };
+}
+
+function getDateError(date, today) {
+  if (date < MIN_DATE) {
+    return `Choose a date in ${getYear(MIN_DATE)} or later.`;
+  }
+
+  return date > today ? "Choose today or an earlier date." : undefined;
 }
 
 // A new entry gets its id when the form opens, so a double tap on Save writes one row.
