@@ -24,6 +24,8 @@ const REACT_SOURCE_PATTERN = "^(?!.*/node_modules/).*/(app|components|context|ho
 const SHARED_OPTIONS = {
   clearMocks: true,
   fakeTimers: { enableGlobally: true },
+  // Under React Native's export conditions, this package resolves to an ES module.
+  moduleNameMapper: { "^@badrap/valita$": require.resolve("@badrap/valita") },
   testEnvironment: "<rootDir>/test/environment.js",
 };
 
@@ -44,6 +46,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     // Loads the same sources as Metro: worklets in the CommonJS builds capture whole modules.
     moduleNameMapper: {
+      ...SHARED_OPTIONS.moduleNameMapper,
       "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
       "^react-native-gesture-handler$": "react-native-gesture-handler/src",
       "^react-native-gesture-handler/jest-utils$": "react-native-gesture-handler/src/jestUtils",

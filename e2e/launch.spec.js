@@ -7,7 +7,7 @@ const MODULE_START = "__d(function";
 
 /** For each library or feature, a string that survives minification in its modules only. */
 const DEFERRED_CODE_MARKERS = {
-  "backup validation": "iso_timestamp",
+  "backup validation": "unrecognized_keys",
   "CSV parsing": "BAD_DELIMITERS",
   "PDF layout": "@page",
   "PDF printing": "selectPrinter",

@@ -18,7 +18,7 @@ import {
 } from "../../test/database";
 import { createTestServices } from "../../test/services";
 import { userDataArbitrary } from "../../test/userDataArbitrary";
-import { BackupSchema } from "../../utils/import/backupSchema";
+import { SettingsSchema } from "../../utils/import/backupSchema";
 
 const TEN_YEAR_BACKUP = createBackupText({
   checkIns: createConsecutiveCheckIns(3650, "2027-01-20"),
@@ -159,7 +159,7 @@ describe("the transaction", () => {
 
 describe("settings", () => {
   test("the backup schema has exactly the portable settings", () => {
-    const schemaNames = Object.keys(BackupSchema.entries.settings.wrapped.entries);
+    const schemaNames = Object.keys(SettingsSchema.shape);
 
     expect(schemaNames.sort()).toEqual(Object.keys(PORTABLE_SETTINGS).sort());
   });

@@ -1,4 +1,3 @@
-import { safeParse } from "valibot";
 import { EXPORT_APP_ID, EXPORT_FORMAT_VERSION } from "../../constants/exportFormat";
 import { includeBuiltInTags } from "../tags";
 import { quoteValue } from "../textFormats";
@@ -52,16 +51,16 @@ export function parseBackupFile(text) {
   assertSupportedFormat(json);
   assertCollectionsWithinLimit(json);
 
-  const { issues, output, success } = safeParse(BackupSchema, json, { abortEarly: true });
+  const { issues, ok: isValid, value: importData } = BackupSchema.try(json, { mode: "strip" });
 
-  if (!success) {
-    throw new ImportError(describeIssue(issues[0]));
+  if (!isValid) {
+    throw new ImportError(describeIssue(json, issues[0]));
   }
 
-  assertUniqueKeys(output);
-  assertKnownTagIds(output);
+  assertUniqueKeys(importData);
+  assertKnownTagIds(importData);
 
-  return output;
+  return importData;
 }
 
 function parseJson(text) {
@@ -100,15 +99,15 @@ function assertCollectionsWithinLimit(json) {
   }
 }
 
-function describeIssue({ input, path }) {
-  const keys = path.map(({ key }) => key);
-  const [collectionName, index, fieldName = "value"] = keys;
+function describeIssue(json, { path }) {
+  const value = path.reduce((parent, key) => parent[key], json);
+  const [collectionName, index, fieldName = "value"] = path;
 
   if (typeof index === "number") {
-    return describeInvalidField(`${RECORD_LABELS[collectionName]} ${index + 1}`, fieldName, input);
+    return describeInvalidField(`${RECORD_LABELS[collectionName]} ${index + 1}`, fieldName, value);
   }
 
-  return describeInvalidField("The backup", keys.at(-1), input);
+  return describeInvalidField("The backup", path.at(-1), value);
 }
 
 function describeInvalidField(subject, fieldName, value) {
