@@ -2,7 +2,7 @@
 export function groupItems(items, getKey) {
   const groups = new Map();
 
-  for (const item of items) {
+  items.forEach((item) => {
     const key = getKey(item);
     const group = groups.get(key);
 
@@ -11,7 +11,7 @@ export function groupItems(items, getKey) {
     } else {
       groups.set(key, [item]);
     }
-  }
+  });
 
   return groups;
 }

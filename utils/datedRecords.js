@@ -1,6 +1,6 @@
 // Every `records` parameter is an array sorted by ascending `date`. No function mutates it.
 
-import { getFirstDateOfMonth, getLastDateOfMonth, getPeriodStartDate } from "./localDates";
+import { getPeriodStartDate } from "./localDates";
 import { findPartitionIndex } from "./ordering";
 
 export function findByDate(records, date) {
@@ -30,7 +30,8 @@ export function sliceLastDays(records, endDate, dayCount) {
 }
 
 export function sliceMonth(records, month) {
-  return sliceByDate(records, getFirstDateOfMonth(month), getLastDateOfMonth(month));
+  // The limits are only compared, so day 31 works for shorter months too.
+  return sliceByDate(records, `${month}-01`, `${month}-31`);
 }
 
 /** Returns a copy of records in which replacements are the only records of date. */

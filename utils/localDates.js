@@ -2,6 +2,8 @@
 // Arithmetic runs in UTC, where every day has 24 hours.
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+// 1899-12-31, which precedes every valid date, so that a remainder is never negative.
+const REFERENCE_SUNDAY_EPOCH_DAY = -25568;
 const DATE_PATTERN = /^(19|2\d)\d{2}-\d{2}-\d{2}$/;
 
 export const DAYS_PER_WEEK = 7;
@@ -55,7 +57,7 @@ export function listDates(startDate, endDate) {
 
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date) {
-  return new Date(date).getUTCDay();
+  return (toEpochDay(date) - REFERENCE_SUNDAY_EPOCH_DAY) % DAYS_PER_WEEK;
 }
 
 /** Returns the index of date, 0 to 6, in a week that starts on firstWeekday. */

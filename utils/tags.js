@@ -52,11 +52,12 @@ export function listTagNames({ tagIds }, tags) {
 export function countTagUses(checkIns) {
   const dayCountsByTagId = new Map();
 
-  for (const { tagIds } of checkIns) {
-    for (const tagId of tagIds) {
+  checkIns.forEach(({ tagIds }) => {
+    for (let index = 0; index < tagIds.length; index += 1) {
+      const tagId = tagIds[index];
       dayCountsByTagId.set(tagId, (dayCountsByTagId.get(tagId) ?? 0) + 1);
     }
-  }
+  });
 
   return dayCountsByTagId;
 }
