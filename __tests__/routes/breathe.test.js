@@ -111,6 +111,14 @@ describe("the suggestion", () => {
     expect(screen.queryAllByText("A long walk")).toHaveLength(expectedCount);
   });
 
+  test("labels the note by its date, without claiming that it helped", async () => {
+    await renderApp({ checkIns: [createCheckIn({ date: "2027-01-20", note: "A long walk" })] });
+
+    await answerQuestion("Not sure");
+
+    expect(screen.getByText("Your note from Jan 20, 2027")).toBeOnTheScreen();
+  });
+
   test("does not show a note that is ahead of today", async () => {
     await renderApp({ checkIns: [createCheckIn({ date: "2027-01-22", note: "A long walk" })] });
 

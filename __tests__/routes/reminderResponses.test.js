@@ -70,6 +70,14 @@ test("an answer outside the edit window saves nothing and says why", async () =>
   expect(screen.getByText(/January 14\. Only the last seven days/)).toBeOnTheScreen();
 });
 
+test("an answer for a date that has not started says so", async () => {
+  const services = await renderAppWithReminder();
+
+  await emitResponse(services, { date: "2027-01-22", outcome: "good" });
+
+  expect(screen.getByText(/January 22 hasn’t started where you are/)).toBeOnTheScreen();
+});
+
 test("an answer replayed after a restart does not restore a cleared day", async () => {
   const services = await renderAppWithReminder();
   await emitResponse(services, GOOD_TODAY);

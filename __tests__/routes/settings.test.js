@@ -104,6 +104,14 @@ describe("delete all data", () => {
     expect(getButton("Delete everything")).toBeDisabled();
   });
 
+  test("asks for capital letters when delete is typed in lower case", async () => {
+    await renderApp({ initialUrl: "/delete-data" });
+
+    enterText(CONFIRMATION_LABEL, "delete");
+
+    expect(screen.getByText("Use capital letters: DELETE")).toBeOnTheScreen();
+  });
+
   test("offers an export first", async () => {
     const { sharing } = await renderApp({ initialUrl: "/delete-data" });
 

@@ -32,7 +32,7 @@ export default function Sheet({ children }) {
     // Fabric flattens a layout-only View, which would drop onAccessibilityEscape.
     <View collapsable={false} onAccessibilityEscape={popRoute} style={layoutStyles.fill}>
       <BottomSheet
-        // The default, true, hides the sheet's children from VoiceOver.
+        // By default the sheet is one accessible element, which hides its children from VoiceOver.
         accessibilityLabel={null}
         accessibilityRole={null}
         accessible={false}
